@@ -1,0 +1,59 @@
+import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { expoEnv, installPackages, root, run, unlessFresh } from './setup.mjs';
+
+const dist = path.join(root, 'dist');
+
+/** The names and bytes of every file at or under these paths. */
+function contentsOf(...paths) {
+  return paths.flatMap((name) => {
+    const full = path.join(root, name);
+    if (!statSync(full).isDirectory()) return [name, readFileSync(full)];
+    return contentsOf(
+      ...readdirSync(full)
+        .sort()
+        .map((child) => `${name}/${child}`),
+    );
+  });
+}
+
+const SHARED = ['package-lock.json', 'package.json', 'scripts/build.mjs', 'ledger/src'];
+const APP = ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js'];
+
+export function exportApp(platforms, folder, ...flags) {
+  rmSync(folder, { recursive: true, force: true });
+  const args = ['export', ...platforms.flatMap((name) => ['--platform', name]), ...flags];
+  run('expo', [...args, '--output-dir', folder], {
+    cwd: path.join(root, 'app'),
+    env: { ...expoEnv, CI: '1' },
+  });
+}
+
+export function buildWeb() {
+  const inputs = contentsOf(...SHARED, ...APP.map((name) => `app/${name}`));
+  return unlessFresh(path.join(dist, '.web-built'), inputs, () =>
+    exportApp(['web'], path.join(dist, 'web')),
+  );
+}
+
+export async function buildServer() {
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: [path.join(root, 'server/src/main.ts')],
+    outfile: path.join(dist, 'server.cjs'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    external: ['better-sqlite3', 'pg-native'],
+    logLevel: 'warning',
+  });
+}
+
+export async function buildAll() {
+  await installPackages();
+  await buildServer();
+  await buildWeb();
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) await buildAll();
