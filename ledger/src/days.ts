@@ -1,0 +1,87 @@
+import { compareText } from './dates';
+import { type Payment, type Transaction } from './records';
+
+/** The sums that every figure in the app is made of. */
+export interface Totals {
+  income: number;
+  expenses: number;
+  /** Income that counts toward the tithe. */
+  tithable: number;
+  deductible: number;
+  given: number;
+  /** Cash in, less cash spent and given. */
+  cash: number;
+}
+
+/** One day's entries, newest first, with their sums. An edit rebuilds only the days it touches. */
+export interface Day extends Totals {
+  date: string;
+  transactions: readonly Transaction[];
+  payments: readonly Payment[];
+}
+
+export type Entry = Transaction | Payment;
+
+/** Both ends are included; an absent end is open. */
+export interface DayRange {
+  from?: string;
+  to?: string;
+}
+
+export const noTotals = (): Totals => ({
+  income: 0,
+  expenses: 0,
+  tithable: 0,
+  deductible: 0,
+  given: 0,
+  cash: 0,
+});
+
+const newestFirst = (a: Entry, b: Entry): number =>
+  (b.createdAt ?? 0) - (a.createdAt ?? 0) || compareText(a.id, b.id);
+
+export function buildDay(date: string, entries: Entry[]): Day {
+  const transactions: Transaction[] = [];
+  const payments: Payment[] = [];
+  const day: Day = Object.assign(noTotals(), { date, transactions, payments });
+  for (const entry of entries.sort(newestFirst)) {
+    const amount = entry.amountMinor;
+    if (entry.kind === 'payment') {
+      payments.push(entry);
+      day.given += amount;
+    } else {
+      transactions.push(entry);
+      const income = entry.type === 'income';
+      day[income ? 'income' : 'expenses'] += amount;
+      if (entry.countsForTithe) day[income ? 'tithable' : 'deductible'] += amount;
+    }
+    if (entry.method === 'cash') day.cash += signedAmount(entry);
+  }
+  return day;
+}
+
+/** Positive for money in, negative for money out. */
+export function signedAmount(entry: Entry): number {
+  return entry.kind === 'transaction' && entry.type === 'income'
+    ? entry.amountMinor
+    : -entry.amountMinor;
+}
+
+export function addTotals(sum: Totals, more: Totals): void {
+  sum.income += more.income;
+  sum.expenses += more.expenses;
+  sum.tithable += more.tithable;
+  sum.deductible += more.deductible;
+  sum.given += more.given;
+  sum.cash += more.cash;
+}
+
+export function inRange(date: string, { from, to }: DayRange): boolean {
+  return (!from || date >= from) && (!to || date <= to);
+}
+
+export function totalsOver(days: readonly Day[], range: DayRange = {}): Totals {
+  const sum = noTotals();
+  for (const day of days) if (inRange(day.date, range)) addTotals(sum, day);
+  return sum;
+}

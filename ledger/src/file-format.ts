@@ -1,0 +1,16 @@
+import { type Kind } from './records';
+
+export const FILE_FORMAT = 'tithe-ledger';
+export const FILE_VERSION = 1;
+
+/** The file's lists, in the order they are written, with the kind that each holds. */
+export const FILE_LISTS = {
+  periods: 'period',
+  transactions: 'transaction',
+  people: 'person',
+  pledges: 'pledge',
+  payments: 'payment',
+  reminders: 'reminder',
+} as const satisfies Record<string, Kind>;
+
+export type FileList = keyof typeof FILE_LISTS;

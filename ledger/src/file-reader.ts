@@ -1,0 +1,135 @@
+import { compareText, dayOf, lastAllowedDay, shiftDay } from './dates';
+import { FILE_FORMAT, FILE_LISTS, FILE_VERSION } from './file-format';
+import { MAX_FILE_BYTES, MAX_RECORDS } from './limits';
+import { OLDEST } from './merge';
+import { pacer } from './pace';
+import { FIRST_PERIOD_ID, SETTINGS_ID, type Kind, type LiveRecord } from './records';
+import { Refusal } from './refusal';
+import { checkRecord } from './schemas';
+
+type Fields = Record<string, unknown>;
+
+const RECORDS_PER_STEP = 200;
+const DEFAULTS: Partial<Record<Kind, Fields>> = {
+  settings: { adsConsent: false },
+  period: { carry: 'all', openingMinor: 0 },
+};
+/** Derived or device-only values, which a ledger never takes from a file. */
+const NOT_TAKEN = new Set(['language', 'paidMinor', 'label', 'localNotificationId', '__proto__']);
+
+const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** Refuses by size alone, so that a caller need not read the file first. */
+export function checkFileSize(bytes: number): void {
+  if (bytes > MAX_FILE_BYTES) throw new Refusal('fileTooLarge');
+}
+
+function parseDocument(bytes: Uint8Array): Fields {
+  checkFileSize(bytes.length);
+  let text: string;
+  try {
+    // `stream` holds back a character cut in half, so that such a file reads as cut off.
+    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
+    throw new Refusal('fileNotText');
+  }
+  if (!/\S/.test(text)) throw new Refusal('fileEmpty');
+  let document: unknown;
+  try {
+    document = JSON.parse(text);
+  } catch {
+    const ours = text.includes(FILE_FORMAT) || text.includes('"amountMinor"');
+    throw new Refusal(ours ? 'fileCutOff' : 'fileForeign');
+  }
+  if (!isFields(document) || document.format !== FILE_FORMAT) throw new Refusal('fileForeign');
+  const { version } = document;
+  if (typeof version === 'number' && version > FILE_VERSION) throw new Refusal('fileNewer');
+  if (version !== FILE_VERSION) throw new Refusal('valueInvalid', 'version');
+  return document;
+}
+
+function toRecord(kind: Kind, raw: unknown, path: string, id?: unknown): LiveRecord {
+  if (!isFields(raw)) throw new Refusal('valueInvalid', path);
+  const fields: Fields = { updatedAt: OLDEST, deleted: false, ...DEFAULTS[kind] };
+  for (const name in raw) {
+    const value = raw[name];
+    if (value === null || NOT_TAKEN.has(name)) continue;
+    const isoInstant = typeof value === 'string' && (name === 'updatedAt' || name === 'createdAt');
+    fields[name] = isoInstant && /^\d{4}-\d\d-\d\d/.test(value) ? Date.parse(value) : value;
+  }
+  fields.kind = kind;
+  fields.id = id ?? fields.id;
+  if (kind === 'pledge') fields.deferred ??= raw.label === 'time_debt';
+
+  const record = checkRecord(fields);
+  if (record instanceof Refusal) {
+    const field = kind === 'period' && record.path === 'id' ? 'start' : record.path;
+    throw new Refusal(record.code, `${path}.${field}`);
+  }
+  if (record.deleted) throw new Refusal('valueInvalid', `${path}.deleted`);
+  return record;
+}
+
+/** A date may be a year ahead of today or of its own last edit, so the app's copies always open. */
+function checkNotTooFar(record: LiveRecord, lastDay: string, path: string): void {
+  const [field, day] =
+    record.kind === 'transaction' || record.kind === 'payment'
+      ? ['date', record.date]
+      : ['dueDate', record.kind === 'pledge' ? record.dueDate : undefined];
+  if (day === undefined || day <= lastDay) return;
+  const dayAfterEdit = shiftDay(dayOf(record.updatedAt), 1, 'day');
+  if (day > lastAllowedDay(dayAfterEdit)) throw new Refusal('dateTooFar', `${path}.${field}`);
+}
+
+function readPeriods(list: unknown[]): LiveRecord[] {
+  if (list.length === 0) throw new Refusal('valueInvalid', 'periods');
+  const starts = list.map((raw) => (isFields(raw) ? String(raw.start) : ''));
+  const [earliest] = [...starts].sort(compareText);
+  const seen = new Set<string | undefined>();
+  return list.map((raw, index) => {
+    const start = starts[index];
+    if (seen.has(start)) throw new Refusal('periodRepeated', `periods[${index}].start`);
+    seen.add(start);
+    return toRecord(
+      'period',
+      raw,
+      `periods[${index}]`,
+      start === earliest ? FIRST_PERIOD_ID : start,
+    );
+  });
+}
+
+/** Checks a whole ledger file and gives its records, or throws a refusal that names the fault. */
+export async function readLedgerFile(bytes: Uint8Array, today: string): Promise<LiveRecord[]> {
+  const document = parseDocument(bytes);
+  const lists = Object.entries(FILE_LISTS).map(([name, kind]) => {
+    const list: unknown = document[name];
+    if (!Array.isArray(list)) throw new Refusal('valueInvalid', name);
+    return { name, kind, list: list as unknown[] };
+  });
+  if (lists.reduce((sum, { list }) => sum + list.length, 1) > MAX_RECORDS) {
+    throw new Refusal('ledgerFull');
+  }
+
+  let records = [toRecord('settings', document.settings, 'settings', SETTINGS_ID)];
+  const lastDay = lastAllowedDay(today);
+  const pause = pacer();
+  for (const { name, kind, list } of lists) {
+    if (kind === 'period') {
+      records = records.concat(readPeriods(list));
+      continue;
+    }
+    const ids = new Set<string>();
+    for (let index = 0; index < list.length; index++) {
+      if (index % RECORDS_PER_STEP === 0) await pause();
+      const path = `${name}[${index}]`;
+      const record = toRecord(kind, list[index], path);
+      if (ids.has(record.id)) throw new Refusal('idRepeated', `${path}.id`);
+      ids.add(record.id);
+      checkNotTooFar(record, lastDay, path);
+      records.push(record);
+    }
+  }
+  return records;
+}

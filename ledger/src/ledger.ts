@@ -1,0 +1,187 @@
+import { compareText } from './dates';
+import { buildDay, type Day, type Entry } from './days';
+import {
+  type LedgerRecord,
+  type LiveRecord,
+  type Payment,
+  type Period,
+  type Person,
+  type Pledge,
+  type Reminder,
+  type Settings,
+  type Transaction,
+} from './records';
+
+/** The live records at one moment. It never changes, and shares what an edit left alone. */
+export interface Ledger {
+  /** Absent until onboarding. */
+  settings: Settings | undefined;
+  periods: ReadonlyMap<string, Period>;
+  people: ReadonlyMap<string, Person>;
+  pledges: ReadonlyMap<string, Pledge>;
+  reminders: ReadonlyMap<string, Reminder>;
+  /** Transactions and payments by day, newest first. */
+  days: readonly Day[];
+  /** The sum of live payments by pledge id. */
+  paid: ReadonlyMap<string, number>;
+  /** How many live records it holds. */
+  size: number;
+}
+
+export const EMPTY_LEDGER: Ledger = {
+  settings: undefined,
+  periods: new Map(),
+  people: new Map(),
+  pledges: new Map(),
+  reminders: new Map(),
+  days: [],
+  paid: new Map(),
+  size: 0,
+};
+
+/** A map that is copied at its first write, so that an untouched one keeps its identity. */
+function copyOnWrite<V>(original: ReadonlyMap<string, V>) {
+  let copy: Map<string, V> | undefined;
+  return {
+    read: (): ReadonlyMap<string, V> => copy ?? original,
+    write(id: string, value: V | undefined): void {
+      copy ??= new Map(original);
+      if (value === undefined) copy.delete(id);
+      else copy.set(id, value);
+    },
+  };
+}
+
+function rebuildDays(
+  days: readonly Day[],
+  dropped: ReadonlySet<Entry>,
+  touched: ReadonlyMap<string, Entry[]>,
+): readonly Day[] {
+  if (touched.size === 0) return days;
+  const kept = days.filter((day) => {
+    const entries = touched.get(day.date);
+    if (!entries) return true;
+    for (const entry of day.transactions) if (!dropped.has(entry)) entries.push(entry);
+    for (const entry of day.payments) if (!dropped.has(entry)) entries.push(entry);
+    return false;
+  });
+  touched.forEach((entries, date) => {
+    if (entries.length > 0) kept.push(buildDay(date, entries));
+  });
+  return kept.sort((a, b) => compareText(b.date, a.date));
+}
+
+/**
+ * The ledger with some records taken out and others put in. `leaving` must be the very objects
+ * that the ledger holds. Tombstones on either side are passed over.
+ */
+export function withRecords(
+  ledger: Ledger,
+  arriving: readonly LedgerRecord[],
+  leaving: readonly LedgerRecord[] = [],
+): Ledger {
+  let { settings, size } = ledger;
+  const periods = copyOnWrite(ledger.periods);
+  const people = copyOnWrite(ledger.people);
+  const pledges = copyOnWrite(ledger.pledges);
+  const reminders = copyOnWrite(ledger.reminders);
+  const paid = copyOnWrite(ledger.paid);
+  const dropped = new Set<Entry>();
+  const touched = new Map<string, Entry[]>();
+
+  function moveEntry(entry: Entry, arrives: boolean): void {
+    let entries = touched.get(entry.date);
+    if (!entries) touched.set(entry.date, (entries = []));
+    if (arrives) entries.push(entry);
+    else dropped.add(entry);
+    if (entry.kind === 'payment' && entry.pledgeId !== undefined) {
+      const change = arrives ? entry.amountMinor : -entry.amountMinor;
+      paid.write(entry.pledgeId, (paid.read().get(entry.pledgeId) ?? 0) + change || undefined);
+    }
+  }
+
+  function move(record: LedgerRecord, arrives: boolean): void {
+    if (record.deleted) return;
+    size += arrives ? 1 : -1;
+    if (record.kind === 'transaction' || record.kind === 'payment') moveEntry(record, arrives);
+    else if (record.kind === 'settings') settings = arrives ? record : undefined;
+    else if (record.kind === 'period') periods.write(record.id, arrives ? record : undefined);
+    else if (record.kind === 'person') people.write(record.id, arrives ? record : undefined);
+    else if (record.kind === 'pledge') pledges.write(record.id, arrives ? record : undefined);
+    else if (record.kind === 'reminder') reminders.write(record.id, arrives ? record : undefined);
+  }
+
+  for (const record of leaving) move(record, false);
+  for (const record of arriving) move(record, true);
+  return {
+    settings,
+    size,
+    periods: periods.read(),
+    people: people.read(),
+    pledges: pledges.read(),
+    reminders: reminders.read(),
+    paid: paid.read(),
+    days: rebuildDays(ledger.days, dropped, touched),
+  };
+}
+
+export function ledgerOf(records: readonly LedgerRecord[]): Ledger {
+  return withRecords(EMPTY_LEDGER, records);
+}
+
+/** Newest first. */
+export function transactionsOf(ledger: Ledger): Transaction[] {
+  return ledger.days.flatMap((day) => day.transactions);
+}
+
+/** Newest first. */
+export function paymentsOf(ledger: Ledger): Payment[] {
+  return ledger.days.flatMap((day) => day.payments);
+}
+
+export function recordsOf(ledger: Ledger): LiveRecord[] {
+  return ([] as LiveRecord[]).concat(
+    ledger.settings ?? [],
+    [...ledger.periods.values()],
+    [...ledger.people.values()],
+    [...ledger.pledges.values()],
+    [...ledger.reminders.values()],
+    transactionsOf(ledger),
+    paymentsOf(ledger),
+  );
+}
+
+function findEntry<E extends Entry>(
+  ledger: Ledger,
+  id: string,
+  listOf: (day: Day) => readonly E[],
+): E | undefined {
+  for (const day of ledger.days) {
+    for (const entry of listOf(day)) if (entry.id === id) return entry;
+  }
+  return undefined;
+}
+
+export function findTransaction(ledger: Ledger, id: string): Transaction | undefined {
+  return findEntry(ledger, id, (day) => day.transactions);
+}
+
+export function findPayment(ledger: Ledger, id: string): Payment | undefined {
+  return findEntry(ledger, id, (day) => day.payments);
+}
+
+export type Counts = Record<
+  'transactions' | 'people' | 'pledges' | 'payments' | 'reminders',
+  number
+>;
+
+/** What the user has entered; settings and periods are not counted. */
+export function countsOf(ledger: Ledger): Counts {
+  return {
+    transactions: ledger.days.reduce((sum, day) => sum + day.transactions.length, 0),
+    people: ledger.people.size,
+    pledges: ledger.pledges.size,
+    payments: ledger.days.reduce((sum, day) => sum + day.payments.length, 0),
+    reminders: ledger.reminders.size,
+  };
+}

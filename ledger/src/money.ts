@@ -1,0 +1,67 @@
+import { type Language, type Percentage } from './records';
+
+/** A percentage of a total, rounded once, half up. Nothing is due on a negative total. */
+export function titheOn(baseMinor: number, percentage: Percentage): number {
+  if (baseMinor <= 0) return 0;
+  // Hundreds and the rest apart: the whole base times 20 could pass the exact range of a double.
+  const rest = baseMinor % 100;
+  return ((baseMinor - rest) / 100) * percentage + Math.floor((rest * percentage + 50) / 100);
+}
+
+/** How much of a whole is covered, from 0 to 1, for progress bars. */
+export function progressOf(partMinor: number, wholeMinor: number): number {
+  if (wholeMinor <= 0) return partMinor > 0 || wholeMinor < 0 ? 1 : 0;
+  return Math.min(1, Math.max(0, partMinor / wholeMinor));
+}
+
+export const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const MINUS = '\u2212';
+
+export interface MoneyStyle {
+  language: Language;
+  currency: string;
+}
+
+const formatters = new Map<string, { cents: Intl.NumberFormat; round: Intl.NumberFormat }>();
+
+function formatterFor({ language, currency }: MoneyStyle, minor: number): Intl.NumberFormat {
+  const key = language + currency;
+  let pair = formatters.get(key);
+  if (!pair) {
+    const natural = new Intl.NumberFormat(language, { style: 'currency', currency });
+    const digits = natural.resolvedOptions().maximumFractionDigits;
+    const cents =
+      digits === 2
+        ? natural
+        : new Intl.NumberFormat(language, {
+            style: 'currency',
+            currency,
+            minimumFractionDigits: 2,
+            maximumFractionDigits: 2,
+          });
+    pair = { cents, round: digits === 0 ? natural : cents };
+    formatters.set(key, pair);
+  }
+  return minor % 100 === 0 ? pair.round : pair.cents;
+}
+
+/** The one money formatter. In Hebrew the result is isolated, so it reads left to right. */
+export function formatMoney(minor: number, style: MoneyStyle, plus = false): string {
+  const sign = minor < 0 ? MINUS : plus && minor > 0 ? '+' : '';
+  const figure = formatterFor(style, minor).format(Math.abs(minor) / 100);
+  const text = sign + figure.replace(DIRECTION_MARKS, '');
+  return style.language === 'he' ? `\u2066${text}\u2069` : text;
+}
+
+/** Whether the language groups thousands with a comma and marks decimals with a point. */
+export function groupsWithComma(language: Language): boolean {
+  return language === 'en' || language === 'he';
+}
+
+/** An amount as a form field shows it: no sign, no grouping. */
+export function amountText(minor: number, language: Language): string {
+  const cents = Math.abs(minor) % 100;
+  const whole = String((Math.abs(minor) - cents) / 100);
+  if (cents === 0) return whole;
+  return whole + (groupsWithComma(language) ? '.' : ',') + String(cents).padStart(2, '0');
+}

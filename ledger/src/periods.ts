@@ -1,0 +1,86 @@
+import { compareText, shiftDay } from './dates';
+import { addTotals, noTotals, type Totals } from './days';
+import { type Ledger } from './ledger';
+import { titheOn } from './money';
+import { FIRST_PERIOD_ID, type Carry, type Period } from './records';
+
+/** A period with every step from its income to what remains. */
+export interface PeriodFigures extends Pick<Totals, 'tithable' | 'deductible' | 'given'> {
+  period: Period;
+  /** The next period's start. The current period has none: it never ends by itself. */
+  nextStart?: string;
+  base: number;
+  due: number;
+  /** The period's own due less given. */
+  own: number;
+  carried: number;
+  opening: number;
+  /** Carried, opening and due together: what there was to give. */
+  owed: number;
+  /** Negative is a surplus. */
+  remaining: number;
+}
+
+/**
+ * Oldest first. Two devices can leave the first period's start on or after a later one's; the
+ * later record then wins an equal start, and the opening amount goes to whichever begins first.
+ */
+export function orderedPeriods({ periods }: Pick<Ledger, 'periods'>): Period[] {
+  const opening = periods.get(FIRST_PERIOD_ID)?.openingMinor ?? 0;
+  return [...periods.values()]
+    .filter(({ id, start }) => id !== FIRST_PERIOD_ID || !periods.has(start))
+    .sort((a, b) => compareText(a.start, b.start))
+    .map((period, index) => ({ ...period, openingMinor: index === 0 ? opening : 0 }));
+}
+
+function carriedOver(remaining: number, carry: Carry): number {
+  return carry === 'all' || (carry === 'debt' && remaining > 0) ? remaining : 0;
+}
+
+/** Oldest first. What is carried is derived, so a late correction flows forward. */
+export function periodFigures(ledger: Pick<Ledger, 'periods' | 'days'>): PeriodFigures[] {
+  const periods = orderedPeriods(ledger);
+  let dayIndex = ledger.days.length - 1;
+  let remaining = 0;
+  return periods.map((period, index) => {
+    const nextStart = periods[index + 1]?.start;
+    const totals = noTotals();
+    for (let day; (day = ledger.days[dayIndex]); dayIndex--) {
+      if (nextStart !== undefined && day.date >= nextStart) break;
+      if (day.date >= period.start) addTotals(totals, day);
+    }
+    const { tithable, deductible, given } = totals;
+    const base = tithable - deductible;
+    const due = titheOn(base, period.percentage);
+    const carried = carriedOver(remaining, period.carry);
+    const opening = period.openingMinor;
+    const owed = carried + opening + due;
+    remaining = owed - given;
+    const own = due - given;
+    return {
+      period,
+      nextStart,
+      tithable,
+      deductible,
+      base,
+      due,
+      given,
+      own,
+      carried,
+      opening,
+      owed,
+      remaining,
+    };
+  });
+}
+
+export function currentFigures(
+  ledger: Pick<Ledger, 'periods' | 'days'>,
+): PeriodFigures | undefined {
+  return periodFigures(ledger).pop();
+}
+
+/** Whether a period has run twelve months, so that Home offers a new one. */
+export function hasRunAYear(period: Period, today: string): boolean {
+  return today >= shiftDay(period.start, 1, 'year');
+}

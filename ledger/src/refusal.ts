@@ -1,0 +1,45 @@
+/** Why the ledger refuses an input. The app has a sentence for each, in every language. */
+export type RefusalCode =
+  | 'amountEmpty'
+  | 'amountNotNumber'
+  | 'amountDecimals'
+  | 'amountTooSmall'
+  | 'amountTooLarge'
+  | 'dateInvalid'
+  | 'dateTooFar'
+  | 'nameEmpty'
+  | 'nameTooLong'
+  | 'noteTooLong'
+  | 'personMissing'
+  | 'timeDebtNeedsDate'
+  | 'paidLowered'
+  | 'labelNeedsLess'
+  | 'labelNeedsExact'
+  | 'labelNeedsMore'
+  | 'periodInFuture'
+  | 'periodNotAfterLast'
+  | 'periodNotBeforeNext'
+  | 'periodOnlyOne'
+  | 'periodRepeated'
+  | 'openingNotFirst'
+  | 'idRepeated'
+  | 'valueInvalid'
+  | 'ledgerFull'
+  | 'fileTooLarge'
+  | 'fileEmpty'
+  | 'fileNotText'
+  | 'fileCutOff'
+  | 'fileForeign'
+  | 'fileNewer';
+
+/** Bad input, with nothing changed. It never carries what the user typed. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    /** Where in a file the fault is, such as `transactions[12].date`. */
+    readonly path?: string,
+  ) {
+    super(code);
+    this.name = 'Refusal';
+  }
+}
