@@ -1,0 +1,41 @@
+import { type NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Home: undefined;
+  Transactions: undefined;
+  People: undefined;
+  Reminders: undefined;
+  Settings: undefined;
+};
+
+/** A form without an `id` makes a new record. */
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Breakdown: undefined;
+  TransactionForm: { id?: string } | undefined;
+  /** With no `id`: whatever points to a removed person. */
+  Person: { id?: string } | undefined;
+  PersonForm: { id?: string } | undefined;
+  PledgeForm: { id?: string; personId?: string } | undefined;
+  PaymentForm: { id?: string; personId?: string; pledgeId?: string } | undefined;
+  Periods: undefined;
+  PeriodForm: { id?: string } | undefined;
+  ReminderForm: { id?: string; pledgeId?: string } | undefined;
+  DuePledges: { day: string };
+  Wallet: undefined;
+  Statistics: undefined;
+  Paywall: undefined;
+  Backups: undefined;
+  DeleteData: undefined;
+  /** These two open with no ledger too, at /delete-account and /privacy on the web. */
+  DeleteAccount: undefined;
+  Privacy: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

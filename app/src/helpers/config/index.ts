@@ -1,0 +1,1 @@
+export { buildConfig as config } from './build-config';

@@ -1,0 +1,69 @@
+import { pacer } from '@tithe/ledger/pace';
+import { type LedgerRecord } from '@tithe/ledger/records';
+import { pageKey, type Head } from './head';
+import { type KeyValue } from './key-value';
+import { seal, unseal } from './seal';
+
+export const PAGE_RECORDS = 250;
+/** At three bytes a character this is far below the 2 MB that Android can read back. */
+const PAGE_CHARACTERS = 100_000;
+const PAGES_PER_CALL = 16;
+
+/** A few records under one key. A page is never changed: an edit writes a new one. */
+export interface Page {
+  key: string;
+  number: number;
+  records: readonly LedgerRecord[];
+}
+
+/** Numbers and writes new pages for one commit. */
+export class PageWriter {
+  private waiting: [string, string][] = [];
+  private readonly pause = pacer();
+
+  constructor(
+    private readonly storage: KeyValue,
+    private readonly head: Pick<Head, 'series' | 'nextPage'>,
+  ) {}
+
+  /** Puts records on as many pages as they need. */
+  async write(records: readonly LedgerRecord[], perPage = PAGE_RECORDS): Promise<Page[]> {
+    const pages: Page[] = [];
+    for (let at = 0; at < records.length; at += perPage) {
+      const some = records.slice(at, at + perPage);
+      const json = JSON.stringify(some);
+      if (json.length > PAGE_CHARACTERS && some.length > 1) {
+        pages.push(...(await this.write(some, Math.ceil(some.length / 2))));
+        continue;
+      }
+      const number = this.head.nextPage++;
+      const key = pageKey(this.head, number);
+      pages.push({ key, number, records: some });
+      this.waiting.push([key, seal(json)]);
+      if (this.waiting.length === PAGES_PER_CALL) await this.flush();
+      await this.pause();
+    }
+    return pages;
+  }
+
+  async flush(): Promise<void> {
+    const entries = this.waiting;
+    this.waiting = [];
+    if (entries.length > 0) await this.storage.setMany(entries);
+  }
+}
+
+export async function readPages(storage: KeyValue, head: Head, numbers: number[]): Promise<Page[]> {
+  const pages: Page[] = [];
+  const pause = pacer();
+  for (let at = 0; at < numbers.length; at += PAGES_PER_CALL) {
+    const some = numbers.slice(at, at + PAGES_PER_CALL);
+    const stored = await storage.getMany(some.map((number) => pageKey(head, number)));
+    for (const [index, number] of some.entries()) {
+      const records = unseal<LedgerRecord[]>(stored[index]);
+      pages.push({ key: pageKey(head, number), number, records });
+      await pause();
+    }
+  }
+  return pages;
+}
