@@ -1,9 +1,10 @@
 import { type ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 
-const { APP_VARIANT, API_URL, SENTRY_DSN, SUPPORT_EMAIL } = process.env;
-const development = APP_VARIANT === 'development';
-const storeBuild = APP_VARIANT === 'store';
+const API_URL = process.env.API_URL || undefined;
+const SUPPORT_EMAIL = process.env.SUPPORT_EMAIL || undefined;
+const development = process.env.APP_VARIANT === 'development';
+const storeBuild = process.env.APP_VARIANT === 'store';
 
 if (storeBuild && !SUPPORT_EMAIL) throw new Error('A store build needs SUPPORT_EMAIL.');
 if (API_URL && !API_URL.startsWith('https://')) throw new Error('API_URL must start with https://');
@@ -51,7 +52,7 @@ const config: ExpoConfig = {
     config: {
       apiUrl: API_URL,
       googleSignIn: API_URL !== undefined,
-      sentryDsn: SENTRY_DSN,
+      sentryDsn: process.env.SENTRY_DSN || undefined,
       supportEmail: SUPPORT_EMAIL,
       storeBuild,
     },
