@@ -1,0 +1,71 @@
+import {
+  type Backup,
+  type PullAnswer,
+  type PushAnswer,
+  type SyncServer,
+} from '@tithe/ledger/protocol';
+import { answerWith, noAnswer, type ApiClient, type Call } from './client';
+
+const SYNC_LIMIT_MS = 90_000;
+const BACKUP_LIMIT_MS = 300_000;
+
+/** Everything that one sign-in can ask of the server. Each call rejects with an `ApiError`. */
+export interface Cloud extends SyncServer {
+  readonly userId: string;
+  saveBackup(gzip: Uint8Array): Promise<Backup>;
+  /** Newest first. */
+  listBackups(): Promise<Backup[]>;
+  readBackup(id: string): Promise<Uint8Array>;
+  /** Revokes this sign-in's token. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+}
+
+/** A cloud whose calls all go through `send`, which adds the token. */
+export function cloudThrough(send: ApiClient['call'], userId: string): Cloud {
+  return {
+    userId,
+    push: (records) =>
+      send({
+        method: 'POST',
+        path: '/sync/push',
+        json: { records },
+        timeLimitMs: SYNC_LIMIT_MS,
+        read: answerWith<PushAnswer>({ winners: 'array', refused: 'array' }),
+      }),
+    pull: (since) =>
+      send({
+        method: 'GET',
+        path: '/sync/pull',
+        query: { since },
+        timeLimitMs: SYNC_LIMIT_MS,
+        read: answerWith<PullAnswer>({ records: 'array', cursor: 'string', more: 'boolean' }),
+      }),
+    saveBackup: (gzip) =>
+      send({
+        method: 'POST',
+        path: '/backups',
+        gzip,
+        timeLimitMs: BACKUP_LIMIT_MS,
+        read: answerWith<Backup>({ id: 'string', createdAt: 'number' }),
+      }),
+    async listBackups() {
+      const read = answerWith<{ backups: Backup[] }>({ backups: 'array' });
+      return (await send({ method: 'GET', path: '/backups', read })).backups;
+    },
+    readBackup: (id) =>
+      send({
+        method: 'GET',
+        path: `/backups/${encodeURIComponent(id)}`,
+        timeLimitMs: BACKUP_LIMIT_MS,
+        read: async (answer) => new Uint8Array(await answer.arrayBuffer()),
+      }),
+    signOut: () => send({ method: 'POST', path: '/auth/sign-out', read: noAnswer }),
+    deleteAccount: () => send({ method: 'DELETE', path: '/me', read: noAnswer }),
+  };
+}
+
+export function cloudOf(client: ApiClient, session: { token: string; userId: string }): Cloud {
+  const send = <T>(call: Call<T>): Promise<T> => client.call({ ...call, token: session.token });
+  return cloudThrough(send, session.userId);
+}

@@ -1,0 +1,46 @@
+import { runEraseTasks } from '@/helpers/deletion/erase-tasks';
+import { TOKENS_KEY } from '@/helpers/sign-in/token-store';
+import { deviceStorage } from '@/helpers/storage/device-storage';
+import { eraseStorage } from '@/helpers/storage/recovery';
+import { SIGNED_OUT, storedAccount, useAccount, type Receipt } from './account-store';
+import { reloadDeviceStates } from './device-state';
+import { loadLedger } from './ledger';
+import { revokeSpentTokens } from './session';
+
+export { onErase } from '@/helpers/deletion/erase-tasks';
+
+/** The note that an erase is under way, tokens still to be revoked, and the device's language. */
+const SPARED = [useAccount.key, TOKENS_KEY, 'device:preferences'];
+
+async function wipeStorage(): Promise<void> {
+  const keys = await deviceStorage.keys();
+  // Each under its own lock, or an update that had read the old value would write it back.
+  for (const key of keys.filter((key) => key.startsWith('device:') && !SPARED.includes(key))) {
+    await deviceStorage.exclusive(key, () => deviceStorage.removeMany([key]));
+  }
+  await eraseStorage(deviceStorage, SPARED);
+  await Promise.all([loadLedger(), reloadDeviceStates()]);
+}
+
+/** Completes an erase that has begun, if there is one. Every step can be repeated. */
+export function finishErase(): Promise<void> {
+  return deviceStorage.exclusive('erase', async () => {
+    if (!(await storedAccount()).erasing) return;
+    await runEraseTasks();
+    await wipeStorage();
+    const complete = await runEraseTasks();
+    // Takes what was written from memory while the first pass ran.
+    await wipeStorage();
+    await useAccount.update(({ receipt }) => ({
+      erasing: undefined,
+      receipt: receipt && { ...receipt, incomplete: !complete },
+    }));
+    void revokeSpentTokens();
+  });
+}
+
+/** Signs out and erases everything on this device. Once begun, it survives a crash. */
+export async function eraseLocalData(receipt?: Receipt): Promise<void> {
+  await useAccount.update({ ...SIGNED_OUT, erasing: true, receipt });
+  await finishErase();
+}
