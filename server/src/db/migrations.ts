@@ -1,0 +1,77 @@
+import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import { messageOf, OperatorError } from '../operator-error';
+import { type Database } from './tables';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
+/** Whatever belongs to a user goes with the user's row. */
+const owner = (column: ColumnDefinitionBuilder) =>
+  column.notNull().references('users.id').onDelete('cascade');
+
+async function createTables({ schema }: Kysely<unknown>, binaryType: Database['binaryType']) {
+  const expiring = (name: string) =>
+    schema
+      .createTable(name)
+      .addColumn('hash', 'text', key)
+      .addColumn('expires_at', 'bigint', required);
+
+  const steps = [
+    schema
+      .createTable('users')
+      .addColumn('id', 'text', key)
+      .addColumn('provider', 'text', required)
+      .addColumn('subject', 'text', required)
+      .addColumn('email', 'text')
+      .addColumn('epoch', 'text', required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('live_records', 'integer', required)
+      .addColumn('record_bytes', 'bigint', required)
+      .addUniqueConstraint('users_identity', ['provider', 'subject']),
+    expiring('sessions').addColumn('user_id', 'text', owner).addColumn('device', 'text', required),
+    schema.createIndex('sessions_by_user').on('sessions').column('user_id'),
+    schema
+      .createTable('records')
+      .addColumn('user_id', 'text', owner)
+      .addColumn('key', 'text', required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('device', 'text', required)
+      .addColumn('updated_at', 'bigint', required)
+      .addColumn('live', 'smallint', required)
+      .addColumn('bytes', 'integer', required)
+      .addColumn('body', 'text', required)
+      .addPrimaryKeyConstraint('records_key', ['user_id', 'key']),
+    schema.createIndex('records_in_order').on('records').columns(['user_id', 'seq']).unique(),
+    schema
+      .createTable('backups')
+      .addColumn('user_id', 'text', owner)
+      .addColumn('id', 'text', required)
+      .addColumn('created_at', 'bigint', required)
+      .addColumn('bytes', 'integer', required)
+      .addColumn('content', binaryType, required)
+      .addPrimaryKeyConstraint('backups_key', ['user_id', 'id']),
+    expiring('sign_ins')
+      .addColumn('challenge', 'text', required)
+      .addColumn('code_verifier', 'text', required),
+    expiring('tickets')
+      .addColumn('challenge', 'text', required)
+      .addColumn('sealed_id_token', 'text', required),
+    expiring('used_nonces'),
+    expiring('revoked_tokens'),
+    schema.createTable('deleted_users').addColumn('id', 'text', key),
+  ];
+  for (const step of steps) await step.execute();
+}
+
+/** Brings the schema up to date. A released migration never changes: add one after it. */
+export async function migrate({ db, binaryType }: Database): Promise<void> {
+  const migrations: Record<string, Migration> = {
+    '001-tables': { up: (handle) => createTables(handle, binaryType) },
+  };
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  if (/previously executed migration .* is missing/.test(messageOf(error))) {
+    throw new OperatorError('a later release wrote it, so upgrade this server');
+  }
+  throw error;
+}

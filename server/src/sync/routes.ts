@@ -1,0 +1,34 @@
+import compress from '@fastify/compress';
+import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '@tithe/ledger/protocol';
+import { type FastifyInstance } from 'fastify';
+import { constants } from 'node:zlib';
+import * as z from 'zod';
+import { ApiError, checked } from '../api-error';
+import { type Db } from '../db/tables';
+import { callerOf } from '../http/access';
+import { pull } from './pull';
+import { push } from './push';
+
+const pushSchema = z.object({ records: z.custom<unknown[]>(Array.isArray) });
+
+export async function syncRoutes(api: FastifyInstance, { db }: { db: Db }): Promise<void> {
+  // The fastest levels: records shrink well even so. The body limit counts inflated bytes.
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 1 },
+  });
+
+  api.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request, reply) => {
+    const { records } = checked(pushSchema, request.body);
+    if (records.length > MAX_PUSH_RECORDS) throw new ApiError('too_large');
+    const answer = await push(db, callerOf(request), records);
+    return reply.type('application/json').send(answer);
+  });
+
+  api.get<{ Querystring: { since?: unknown } }>('/sync/pull', async (request, reply) => {
+    const answer = await pull(db, callerOf(request), request.query.since);
+    return reply.type('application/json').send(answer);
+  });
+}
