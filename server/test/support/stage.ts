@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import path from 'node:path';
+import type * as StandIn from '../../../scripts/google-stand-in.mjs';
+import { localCertificateFiles } from '../../src/tls/local-certificate';
+import { temporaryFolder, testCertificate } from './certificate';
+import { apiClient } from './client';
+import { trustingFetch } from './trusting-fetch';
+
+// Loaded by Node itself: Jest's loader garbles the default imports of the stand-in's package.
+const load = process.getBuiltinModule('node:module').createRequire(__filename);
+const { startGoogleStandIn }: typeof StandIn = load('../../../scripts/google-stand-in.mjs');
+
+export type Variables = Record<string, string | undefined>;
+export type GoogleStandIn = Awaited<ReturnType<typeof startGoogleStandIn>>;
+
+export interface StageOptions {
+  /** Settings that add to or replace the defaults. An empty one is unset. */
+  settings?: Variables;
+  /** Another server's stand-in, to share it. */
+  google?: GoogleStandIn;
+}
+
+/** Below the range that the system hands out, so that a port stays free across a restart. */
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(20_000 + Math.floor(Math.random() * 12_000), '127.0.0.1');
+  try {
+    await once(probe, 'listening');
+  } catch {
+    return freePort();
+  }
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** All that a server needs around it: ports, a data folder, a certificate and a Google. */
+export async function setStage(options: StageOptions) {
+  const google = options.google ?? (await startGoogleStandIn());
+  const { cert, key } = await testCertificate();
+  const dataDir = temporaryFolder();
+  const files = localCertificateFiles(dataDir);
+  writeFileSync(files.cert, cert);
+  writeFileSync(files.key, key, { mode: 0o600 });
+
+  const settings: Variables = {
+    APP_URL: `http://localhost:${await freePort()}`,
+    API_URL: `https://localhost:${await freePort()}`,
+    DATA_DIR: dataDir,
+    RATE_LIMIT_FACTOR: '1000',
+    ...google.settings,
+    ...options.settings,
+  };
+  const apiUrl = settings.API_URL;
+  const fetch = trustingFetch(cert);
+
+  return {
+    ...apiClient({ apiUrl, fetch, google }),
+    appUrl: settings.APP_URL,
+    apiUrl,
+    dataDir,
+    settings,
+    google,
+    cert,
+    fetch,
+    /** Every byte of every file in the data folder. */
+    dataBytes: () =>
+      Buffer.concat(readdirSync(dataDir).map((name) => readFileSync(path.join(dataDir, name)))),
+    async clear() {
+      fetch.close();
+      if (!options.google) await google.stop();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
