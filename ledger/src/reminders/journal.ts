@@ -1,0 +1,49 @@
+import { type Alert, type AlertJournal, type PlanInput } from './alerts';
+import { firstTimeOf, FURTHEST_MOVE, isDaily } from './firings';
+import { nextAlertOf } from './planner';
+import { allSubjects } from './subjects';
+import { DAY, parseWall, printWall, startOfDay } from './wall-clock';
+
+export const EMPTY_JOURNAL: AlertJournal = { scheduled: {}, snoozes: {} };
+
+/** Longer than the planner looks back for a firing that was moved forward. */
+const MEMORY = 3 * FURTHEST_MOVE;
+
+/** The journal once exactly these alerts are waiting. What is long past is forgotten. */
+export function withWaiting(
+  journal: AlertJournal,
+  waiting: readonly Pick<Alert, 'id' | 'at'>[],
+  now: number,
+): AlertJournal {
+  const delivered = Object.entries(journal.scheduled).filter(
+    ([, at]) => at <= now && at > now - MEMORY,
+  );
+  const snoozes = Object.entries(journal.snoozes).filter(
+    ([, until]) => parseWall(until) > now - MEMORY,
+  );
+  return {
+    scheduled: Object.fromEntries(delivered.concat(waiting.map(({ id, at }) => [id, at]))),
+    snoozes: Object.fromEntries(snoozes),
+  };
+}
+
+/**
+ * "Remind me tomorrow": the subject's usual time on the next day, unless it has an alert by then
+ * anyway. `next` is when the user will hear of it; it is absent if the subject is settled or gone.
+ */
+export function snooze(
+  input: PlanInput,
+  subjectKey: string,
+): { snoozes: AlertJournal['snoozes']; next: Alert | undefined } {
+  const unchanged = input.journal.snoozes;
+  const subject = allSubjects(input).find(({ key }) => key === subjectKey);
+  if (!subject) return { snoozes: unchanged, next: undefined };
+
+  const usual = nextAlertOf(input, subject);
+  const first = firstTimeOf(subject);
+  const tomorrow = startOfDay(input.zone.wallAt(input.now)) + DAY;
+  const snoozes = { ...unchanged, [subjectKey]: printWall(tomorrow + first - startOfDay(first)) };
+  const next = nextAlertOf({ ...input, journal: { ...input.journal, snoozes } }, subject);
+  const needless = isDaily(subject) || (usual && next && usual.at <= next.at);
+  return needless ? { snoozes: unchanged, next: usual } : { snoozes, next };
+}
