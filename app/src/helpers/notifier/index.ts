@@ -1,0 +1,4 @@
+import { type DeviceNotifier } from './notifier';
+import { phoneNotifier } from './phone-notifier';
+
+export const notifier: DeviceNotifier = phoneNotifier();

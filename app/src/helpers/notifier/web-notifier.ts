@@ -1,0 +1,112 @@
+import { createStore } from 'zustand/vanilla';
+import { type KeyValue } from '../storage/key-value';
+import { LocalNotifier } from './local-notifier';
+import {
+  LATE_LIMIT_MS,
+  type Action,
+  type DeviceNotifier,
+  type Notice,
+  type Permission,
+} from './notifier';
+
+const CLAIMS_KEY = 'alerts:claimed';
+const CLAIMS_KEPT = 200;
+/** Timers stand still while a computer sleeps, so the clock is read at least this often. */
+const LONGEST_WAIT_MS = 60_000;
+const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'denied' } as const;
+
+/** Safari on an iPhone has none outside an installed app; alerts then show in the page alone. */
+const hasNotifications = (): boolean => typeof Notification !== 'undefined';
+
+/**
+ * A browser has no scheduler, so this keeps the schedule in memory and fires while the app is
+ * open: as a browser notification, and in the page, where there is room for the buttons.
+ */
+export class WebNotifier extends LocalNotifier implements DeviceNotifier {
+  readonly worksClosed = false;
+  /** The alerts that the page shows. */
+  readonly shown = createStore<Notice[]>(() => []);
+  private readonly popups = new Map<string, Notification>();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly storage: KeyValue) {
+    super();
+  }
+
+  override async schedule(notice: Notice): Promise<void> {
+    await super.schedule(notice);
+    await this.wind();
+  }
+
+  override async permission(): Promise<Permission> {
+    return hasNotifications() ? PERMISSIONS[Notification.permission] : 'granted';
+  }
+
+  override async askPermission(): Promise<Permission> {
+    return hasNotifications() ? PERMISSIONS[await Notification.requestPermission()] : 'granted';
+  }
+
+  override async clear(): Promise<void> {
+    clearTimeout(this.timer);
+    await super.clear();
+    for (const notice of this.shown.getState()) this.dismiss(notice);
+  }
+
+  override tap(notice: Notice, action?: Action): void {
+    this.dismiss(notice);
+    super.tap(notice, action);
+  }
+
+  dismiss({ id }: Notice): void {
+    this.popups.get(id)?.close();
+    this.popups.delete(id);
+    this.shown.setState((shown) => shown.filter((notice) => notice.id !== id), true);
+  }
+
+  private async wind(): Promise<void> {
+    const waits = (await this.pending()).map(({ at }) => at - Date.now());
+    clearTimeout(this.timer);
+    if (waits.length === 0) return;
+    this.timer = setTimeout(() => void this.ring(), Math.min(LONGEST_WAIT_MS, ...waits));
+  }
+
+  private async ring(): Promise<void> {
+    const now = Date.now();
+    const due = this.fireDue(now).filter(({ at }) => at > now - LATE_LIMIT_MS);
+    await this.wind();
+    for (const notice of due) {
+      // With storage down, a second tab's copy is the lesser evil, and the tag merges the two.
+      const mine = await this.claim(notice.id).catch(() => true);
+      if (mine && this.fired.includes(notice)) this.show(notice);
+    }
+  }
+
+  /** Every open tab holds the whole schedule. The first to claim an alert shows it. */
+  private claim(id: string): Promise<boolean> {
+    return this.storage.exclusive(CLAIMS_KEY, async () => {
+      const [stored] = await this.storage.getMany([CLAIMS_KEY]);
+      const claimed = JSON.parse(stored ?? '[]') as string[];
+      if (claimed.includes(id)) return false;
+      const kept = JSON.stringify([...claimed, id].slice(-CLAIMS_KEPT));
+      await this.storage.setMany([[CLAIMS_KEY, kept]]);
+      return true;
+    });
+  }
+
+  private show(notice: Notice): void {
+    for (const older of this.shown.getState()) {
+      if (older.target?.subject === notice.target?.subject) this.dismiss(older);
+    }
+    this.shown.setState((shown) => [...shown, notice], true);
+    try {
+      const popup = new Notification(notice.title, { body: notice.body, tag: notice.id });
+      popup.onclick = () => {
+        window.focus();
+        this.tap(notice);
+      };
+      this.popups.set(notice.id, popup);
+    } catch {
+      // Phone browsers do not let a page make one. The alert is in the page all the same.
+    }
+  }
+}
