@@ -1,0 +1,46 @@
+import { type LedgerRecord } from '@tithe/ledger/records';
+import { create } from 'zustand';
+import { type ApiErrorCode } from '@/helpers/api/api-error';
+import { type Progress, type RefusedRecord } from '@/helpers/sync/engine';
+import { type Question } from '@/helpers/sync/join';
+import { deviceState } from './device-state';
+
+/** How the present sign-in's sync stands. */
+export interface SignInStatus {
+  /** The ledger holds the cloud's records. Until then it may lack most of them. */
+  firstPullEnded: boolean;
+  running: boolean;
+  progress: Progress | undefined;
+  /** Why the last run failed. `storage`: the device could not read or save. */
+  failure: ApiErrorCode | 'storage' | undefined;
+  /** Nothing is sent or changed until the user answers. */
+  question: Question | undefined;
+  /** The user closed the question; Settings offers it again. */
+  postponed: boolean;
+  /** How many changes the cloud does not have, refused ones included. */
+  unsent: number;
+  refused: RefusedRecord[];
+  /** The edits that last gave way to newer ones from another device. */
+  lost: LedgerRecord[];
+}
+
+export const NOT_SYNCING: SignInStatus = {
+  firstPullEnded: false,
+  running: false,
+  progress: undefined,
+  failure: undefined,
+  question: undefined,
+  postponed: false,
+  unsent: 0,
+  refused: [],
+  lost: [],
+};
+
+/** `online` is the system's hint, kept whether or not anybody is signed in. */
+export const useSync = create<SignInStatus & { online: boolean }>(() => ({
+  ...NOT_SYNCING,
+  online: true,
+}));
+
+/** For display only: the cursor decides what a sync brings. */
+export const useLastSync = deviceState<{ signInId?: string; at?: number }>('last-sync', {});

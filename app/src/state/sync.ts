@@ -1,0 +1,138 @@
+import { AppState } from 'react-native';
+import { ApiError, hasCode } from '@/helpers/api/api-error';
+import { type Cloud } from '@/helpers/api/cloud';
+import { deviceStorage } from '@/helpers/storage/device-storage';
+import { hasJoined } from '@/helpers/storage/sync-state';
+import { SyncEngine } from '@/helpers/sync/engine';
+import { signOutCommit, type Choice } from '@/helpers/sync/join';
+import { watchNetwork } from '@/helpers/sync/network';
+import { SyncSchedule, type Attempt } from '@/helpers/sync/schedule';
+import { currentCloud, signOut, useAccount } from './account';
+import { eraseLocalData } from './erase';
+import { ledgerStore } from './ledger';
+import { NOT_SYNCING, useLastSync, useSync, type SignInStatus } from './sync-status';
+
+export { useLastSync, useSync } from './sync-status';
+
+/** Automatic sync for one sign-in. Once that has ended, nothing of it reaches the screen. */
+class Syncer {
+  readonly schedule = new SyncSchedule(() => this.attempt());
+  readonly engine: SyncEngine;
+
+  constructor(
+    readonly signInId: string,
+    cloud: Cloud,
+  ) {
+    const isCurrent = (): boolean => this.isCurrent();
+    this.engine = new SyncEngine(
+      ledgerStore,
+      deviceStorage,
+      { id: signInId, userId: cloud.userId, server: cloud, isCurrent },
+      { onProgress: (progress) => this.show({ progress }), onLost: (lost) => this.show({ lost }) },
+    );
+  }
+
+  async attempt(choice?: Choice): Promise<Attempt> {
+    this.show({ running: true });
+    try {
+      const outcome = await this.engine.run(choice);
+      const question = typeof outcome === 'string' ? undefined : outcome;
+      // A run with no answer would put the first question back over the second.
+      const keeps = question && !choice && useSync.getState().question?.about === 'terms';
+      this.show(keeps ? { failure: undefined } : { failure: undefined, question });
+      if (outcome === 'synced' && this.isCurrent()) {
+        await useLastSync.update({ signInId: this.signInId, at: Date.now() });
+      }
+      return 'done';
+    } catch (error) {
+      this.show({ failure: error instanceof ApiError ? error.code : 'storage' });
+      return hasCode(error, 'offline', 'insecure', 'timeout') ? 'unreached' : 'failed';
+    } finally {
+      await this.recount();
+      this.show({ running: false, progress: undefined });
+    }
+  }
+
+  /** Says whether there is anything to send. A ledger that cannot be read fails the next run. */
+  recount(): Promise<boolean> {
+    return ledgerStore
+      .read((holdings) => {
+        const unsent = holdings.unsent();
+        const refused = unsent.flatMap((record) => this.engine.refusalOf(record) ?? []);
+        const firstPullEnded = hasJoined(holdings.sync, this.signInId);
+        this.show({ unsent: unsent.length, refused, firstPullEnded });
+        if (firstPullEnded) this.show({ question: undefined, postponed: false });
+        return unsent.length > refused.length;
+      })
+      .catch(() => false);
+  }
+
+  private isCurrent(): boolean {
+    return useAccount.getState().signInId === this.signInId;
+  }
+
+  private show(change: Partial<SignInStatus>): void {
+    if (this.isCurrent()) useSync.setState(change);
+  }
+}
+
+let syncer: Syncer | undefined;
+
+const inForeground = (): boolean => AppState.currentState !== 'background';
+
+function followAccount(): void {
+  const [{ signInId }, cloud] = [useAccount.getState(), currentCloud()];
+  if (syncer?.signInId === signInId) return;
+  syncer?.schedule.stop();
+  useSync.setState(NOT_SYNCING);
+  syncer = signInId && cloud ? new Syncer(signInId, cloud) : undefined;
+  void syncer?.recount();
+  syncer?.schedule.start(inForeground());
+}
+
+async function followLedger(): Promise<void> {
+  if (await syncer?.recount()) syncer?.schedule.soon();
+}
+
+function followNetwork(online: boolean): void {
+  const returned = online && !useSync.getState().online;
+  useSync.setState({ online });
+  if (returned) syncer?.schedule.now();
+}
+
+/** Syncs from now on, whenever somebody is signed in. */
+export function startSync(): void {
+  useAccount.subscribe(followAccount);
+  ledgerStore.subscribe(() => void followLedger());
+  watchNetwork(followNetwork);
+  AppState.addEventListener('change', () => syncer?.schedule.setForeground(inForeground()));
+  // Without it, Settings only lacks the time until the next sync.
+  useLastSync.load().catch(() => undefined);
+  followAccount();
+}
+
+/** "Sync now": it also offers refused records to the server again. */
+export function syncNow(): void {
+  syncer?.engine.retryRefused();
+  syncer?.schedule.now();
+}
+
+/** Answers the open question. A failure shows in the status, and the question then stays open. */
+export async function answerQuestion(choice: Choice): Promise<void> {
+  await syncer?.attempt(choice);
+}
+
+/** Closing the question of terms goes back to the first one. */
+export function postponeQuestion(postponed: boolean): void {
+  useSync.setState({ postponed });
+  if (postponed && useSync.getState().question?.about === 'terms') {
+    useSync.setState({ question: undefined });
+    syncer?.schedule.now();
+  }
+}
+
+export async function signOutAnd(copy: 'keep' | 'clear'): Promise<void> {
+  if (copy === 'clear') return eraseLocalData();
+  await signOut();
+  await ledgerStore.commit(signOutCommit);
+}
