@@ -77,11 +77,18 @@ class Life {
     const { device } = this;
     const soon = this.dayAhead(30);
     const near = this.all('pledge').filter(({ dueDate }) => dueDate <= soon);
-    const pledge = this.pick(near.slice(-40)) ?? this.pick(this.all('pledge'));
     const reminders = this.all('reminder');
-    const { id, enabled, fireAt } = this.pick(reminders);
+    // People tend to act on the alert that they have just seen.
+    const seen = reminders.filter(({ id }) =>
+      phone.shown.some(({ request }) => request.identifier.startsWith(`reminder:${id}@`)),
+    );
+    const { id, enabled, fireAt, pledgeId } = this.pick(
+      seen.length > 0 && this.chance(70) ? seen : reminders,
+    );
+    const linked = this.chance(30) && device.records.get(pledgeId);
+    const pledge = linked || (this.pick(near.slice(-40)) ?? this.pick(this.all('pledge')));
     this.pick([
-      () => (reminders.length < 9 ? this.addReminder() : device.records.delete(id)),
+      () => (reminders.length < 12 ? this.addReminder() : device.records.delete(id)),
       () => device.put('reminder', id, { title: `title ${device.now}` }),
       () => device.put('reminder', id, { fireAt: fireAt.slice(0, 11) + this.pick(TIMES) }),
       () => device.put('reminder', id, { enabled: !enabled }),
