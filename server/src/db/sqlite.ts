@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
+import { scrubber } from './sqlite-scrub';
 import { type Database, type Tables } from './tables';
 
 /** SQLite can roll a schema change back, so a crash cannot leave half a migration. */
@@ -32,11 +33,5 @@ export function openSqlite(dataDir: string): Database {
   database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
   const db = new Kysely<Tables>({ dialect: new Dialect({ database }) });
-
-  async function scrub(): Promise<void> {
-    const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(db);
-    if (rows[0]?.busy) throw Object.assign(new Error('in use'), { code: 'SQLITE_BUSY' });
-  }
-
-  return { db, place, binaryType: 'blob', scrub };
+  return { db, place, binaryType: 'blob', scrub: scrubber(db) };
 }
