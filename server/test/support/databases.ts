@@ -21,3 +21,18 @@ export async function emptyDatabase(engine: Engine, cluster = clusterUrl) {
   await query(cluster, `create database ${name}`);
   return { DATABASE_URL: Object.assign(new URL(cluster), { pathname: name }).href };
 }
+
+/** Every row of every table that the schema lists, by table, with bytes as Latin-1 text. */
+export async function storedTables(db): Promise<Record<string, string>> {
+  const tables = {};
+  for (const { name } of await db.introspection.getTables({ withInternalKyselyTables: true })) {
+    const rows = await db.selectFrom(name).selectAll().execute();
+    const cells = rows.flatMap((row) => Object.values(row));
+    tables[name] = cells
+      .map((cell) => (Buffer.isBuffer(cell) ? cell.toString('latin1') : cell))
+      .join(' ');
+  }
+  return tables;
+}
+
+export const storedText = async (db) => Object.values(await storedTables(db)).join(' ');
