@@ -1,5 +1,6 @@
-import { compareText } from './dates';
+import { compareText, isDay } from './dates';
 import { type Payment, type Transaction } from './records';
+import { type RefusalCode } from './refusal';
 
 /** The sums that every figure in the app is made of. */
 export interface Totals {
@@ -78,6 +79,11 @@ export function addTotals(sum: Totals, more: Totals): void {
 
 export function inRange(date: string, { from, to }: DayRange): boolean {
   return (!from || date >= from) && (!to || date <= to);
+}
+
+export function rangeFault({ from, to }: DayRange): RefusalCode | undefined {
+  if ((from && !isDay(from)) || (to && !isDay(to))) return 'dateInvalid';
+  return from && to && from > to ? 'rangeReversed' : undefined;
 }
 
 export function totalsOver(days: readonly Day[], range: DayRange = {}): Totals {

@@ -7,6 +7,7 @@ export type RefusalCode =
   | 'amountTooLarge'
   | 'dateInvalid'
   | 'dateTooFar'
+  | 'rangeReversed'
   | 'nameEmpty'
   | 'nameTooLong'
   | 'noteTooLong'

@@ -17,7 +17,7 @@ import { Refusal, type RefusalCode } from './refusal';
 
 /** Each field's rules, declared once for forms, files and the API. Messages are refusal codes. */
 
-const because = (code: RefusalCode): { error: RefusalCode } => ({ error: code });
+export const because = (code: RefusalCode): { error: RefusalCode } => ({ error: code });
 const LAST_INSTANT = 8_640_000_000_000_000;
 
 /** Counts characters as people do, without walking text that is plainly short or too long. */

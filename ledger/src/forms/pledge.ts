@@ -1,0 +1,135 @@
+import * as z from 'zod';
+import { parseAmount } from '../amount-input';
+import { paymentsOf, type Ledger } from '../ledger';
+import { amountText } from '../money';
+import { labelFor, type PledgeStanding } from '../pledges';
+import { LABELS, METHODS, type Draft, type Label, type Method, type Pledge } from '../records';
+import { Refusal, type RefusalCode } from '../refusal';
+import { noteField } from '../schemas';
+import {
+  newPersonDrafts,
+  optional,
+  personChoice,
+  typedAmount,
+  typedAmountOrZero,
+  typedDay,
+  type FormContext,
+  type PersonChoice,
+} from './fields';
+
+const CONTRADICTION: Record<Label, RefusalCode> = {
+  unpaid: 'labelNeedsLess',
+  time_debt: 'labelNeedsLess',
+  paid: 'labelNeedsExact',
+  paid_extra: 'labelNeedsMore',
+};
+
+export interface PledgeInput {
+  amountMinor: string;
+  person: PersonChoice;
+  dueDate: string;
+  label: Label;
+  paidMinor: string;
+  /** Of the payment that a raised paid amount records. */
+  method: Method;
+  note: string;
+}
+
+export type PledgeValues = Pick<PledgeInput, 'person' | 'label' | 'method'> &
+  Pick<Pledge, 'amountMinor' | 'dueDate' | 'note'> & { raiseMinor: number };
+
+/** `paidBefore` is what the form showed as paid, so that only the user's own raise is recorded. */
+export function pledgeSchema(
+  context: FormContext,
+  paidBefore: number,
+): z.ZodType<PledgeValues, PledgeInput> {
+  return z
+    .object({
+      amountMinor: typedAmount(context),
+      person: personChoice,
+      dueDate: optional(typedDay(context.today)),
+      label: z.enum(LABELS),
+      paidMinor: typedAmountOrZero(context),
+      method: z.enum(METHODS),
+      note: optional(noteField),
+    })
+    .superRefine(({ amountMinor, paidMinor, label, dueDate }, issues) => {
+      const refuse = (field: string, message: RefusalCode): void =>
+        issues.addIssue({ code: 'custom', path: [field], message });
+      if (label === 'time_debt' && !dueDate) refuse('dueDate', 'timeDebtNeedsDate');
+      if (paidMinor < paidBefore) refuse('paidMinor', 'paidLowered');
+      else if (labelFor(amountMinor, paidMinor, label === 'time_debt') !== label) {
+        refuse('label', CONTRADICTION[label]);
+      }
+    })
+    .transform(({ paidMinor, ...values }) => ({ ...values, raiseMinor: paidMinor - paidBefore }));
+}
+
+export function pledgeInput(
+  standing: PledgeStanding | undefined,
+  personId: string | undefined,
+  { language }: FormContext,
+): PledgeInput {
+  return {
+    amountMinor: standing ? amountText(standing.pledge.amountMinor, language) : '',
+    person: { id: standing?.pledge.personId ?? personId ?? '' },
+    dueDate: standing?.pledge.dueDate ?? '',
+    label: standing?.label ?? 'unpaid',
+    paidMinor: standing?.paidMinor ? amountText(standing.paidMinor, language) : '',
+    method: 'virtual',
+    note: standing?.pledge.note ?? '',
+  };
+}
+
+/** What the two typed sums say, while the form is being filled in. An unreadable one is zero. */
+export function typedSums(
+  input: Pick<PledgeInput, 'amountMinor' | 'paidMinor'>,
+  deferred: boolean,
+  context: FormContext,
+): { amountMinor: number; paidMinor: number; outstandingMinor: number; label: Label | undefined } {
+  const [amount = 0, paidMinor = 0] = [input.amountMinor, input.paidMinor].map((typed) => {
+    const minor = parseAmount(typed, context);
+    return minor instanceof Refusal ? 0 : minor;
+  });
+  return {
+    amountMinor: amount,
+    paidMinor,
+    outstandingMinor: Math.max(0, amount - paidMinor),
+    label: amount > 0 ? labelFor(amount, paidMinor, deferred) : undefined,
+  };
+}
+
+export function savePledge(
+  ledger: Ledger,
+  ids: { pledge: string; payment: string },
+  { person, label, raiseMinor, method, ...values }: PledgeValues,
+  { today }: FormContext,
+): Draft[] {
+  const existing = ledger.pledges.get(ids.pledge);
+  const personId = person.id;
+  // A settled time debt stays deferred, so that deleting its payment makes it a time debt again.
+  const stillDeferred = label !== 'unpaid' && existing?.deferred === true && !!values.dueDate;
+  const deferred = label === 'time_debt' || stillDeferred;
+  const drafts: Draft[] = [
+    ...newPersonDrafts(ledger, person),
+    { ...existing, kind: 'pledge', id: ids.pledge, deleted: false, personId, deferred, ...values },
+  ];
+  if (existing && existing.personId !== personId) {
+    for (const payment of paymentsOf(ledger)) {
+      if (payment.pledgeId === ids.pledge) drafts.push({ ...payment, personId });
+    }
+  }
+  if (raiseMinor > 0) {
+    drafts.push({
+      kind: 'payment',
+      id: ids.payment,
+      deleted: false,
+      personId,
+      pledgeId: ids.pledge,
+      amountMinor: raiseMinor,
+      method,
+      date: today,
+    });
+  }
+  return drafts;
+}

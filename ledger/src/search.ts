@@ -1,0 +1,37 @@
+import { DIRECTION_MARKS } from './money';
+
+const PLAIN = /^[ -~]*$/;
+/** Latin accents, then Hebrew points and cantillation; Hebrew punctuation is not among them. */
+const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;
+const VARIANTS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  '’': "'",
+  '׳': "'",
+  '״': '"',
+  '־': '-',
+};
+const VARIANT = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
+
+/** Text as search compares it. й is a letter of its own, so its breve stays. */
+export function fold(text: string): string {
+  const lower = text.toLowerCase();
+  if (PLAIN.test(lower)) return lower;
+  return lower
+    .normalize('NFD')
+    .replace(/и\u0306/g, 'й')
+    .replace(MARKS, '')
+    .replace(DIRECTION_MARKS, '')
+    .replace(VARIANT, (variant) => VARIANTS[variant] ?? variant);
+}
+
+export function wordsOf(typed: string): string[] {
+  return fold(typed).split(/\s+/).filter(Boolean);
+}
+
+/** Whether every word typed is somewhere in the text. */
+export function matches(words: readonly string[], text: string): boolean {
+  if (words.length === 0) return true;
+  const folded = fold(text);
+  return words.every((word) => folded.includes(word));
+}
