@@ -1,4 +1,4 @@
-import { type NavigatorScreenParams } from '@react-navigation/native';
+import { type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
 
 export type TabRoutes = {
   Home: undefined;
@@ -12,7 +12,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Breakdown: undefined;
+  /** With no `id`: the current period. */
+  Breakdown: { id?: string } | undefined;
   TransactionForm: { id?: string } | undefined;
   /** With no `id`: whatever points to a removed person. */
   Person: { id?: string } | undefined;
@@ -38,4 +39,8 @@ declare global {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackRoutes {}
   }
+}
+
+export interface ScreenProps<Name extends keyof StackRoutes> {
+  route: RouteProp<StackRoutes, Name>;
 }

@@ -32,12 +32,13 @@ export function restoreCommit(
   signedIn: boolean,
   now: number,
 ): Commit {
+  const undo = holdings.ledger.settings ? 'keep' : undefined;
   if (!signedIn) {
     const put = records.map((record): LedgerRecord => ({ ...record, unsent: true }));
-    return { put, replace: true, undo: 'keep', sync: { owner: holdings.sync.owner } };
+    return { put, replace: true, undo, sync: { owner: holdings.sync.owner } };
   }
   const live = records.filter((record) => !record.deleted);
   const brought = new Set(live.map(keyOf));
   const others = recordsOf(holdings.ledger).filter((record) => !brought.has(keyOf(record)));
-  return { ...editCommit(holdings, [...live, ...others.map(removal)], now), undo: 'keep' };
+  return { ...editCommit(holdings, [...live, ...others.map(removal)], now), undo };
 }

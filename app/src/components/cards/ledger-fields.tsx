@@ -1,0 +1,88 @@
+import { type PersonChoice } from '@tithe/ledger/forms/fields';
+import { sortedPeople } from '@tithe/ledger/people';
+import { METHODS, PERCENTAGES, type Method, type Percentage } from '@tithe/ledger/records';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CURRENCIES } from '@/constants/currencies';
+import { currencyName } from '@/helpers/i18n/currency-name';
+import { newId } from '@/helpers/ids';
+import { type FieldProps } from '@/hooks/use-field';
+import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/hooks/use-language';
+import { useLedger, useUncounted } from '@/hooks/use-ledger';
+import { ChoiceField, PickField } from '../form/choice-field';
+import { DateField } from '../form/date-field';
+import { TextField } from '../form/text-field';
+import { type Option } from '../ui/chips';
+
+/** Fields that several of the ledger's forms share. */
+
+export function MethodField(field: FieldProps<Method>): ReactElement {
+  const { t } = useTranslation();
+  const options = METHODS.map((value) => ({
+    value,
+    label: t(`method.${value}`),
+    testID: `method-${value}`,
+  }));
+  return <ChoiceField label={t('field.method')} options={options} {...field} />;
+}
+
+export function EntryDateField(field: FieldProps<string>): ReactElement {
+  const { t } = useTranslation();
+  const hint = useUncounted(field.value) ? t('period.uncountedHint') : undefined;
+  return <DateField label={t('field.date')} hint={hint} testID="date" {...field} />;
+}
+
+export function NoteField(field: FieldProps<string>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('field.note')}
+      placeholder={t('common.optional')}
+      multiline
+      testID="note"
+      {...field}
+    />
+  );
+}
+
+/** Picks a person, or names a new one. */
+export function PersonField({ value, onChange, error }: FieldProps<PersonChoice>): ReactElement {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const language = useLanguage();
+  const missing = value.id === '' ? t('common.choose') : t('person.removed');
+  return (
+    <PickField<string | PersonChoice>
+      label={t('field.person')}
+      shown={value.newName ?? ledger.people.get(value.id)?.name ?? missing}
+      options={() =>
+        sortedPeople(ledger, language).map(({ id, name }) => ({ value: id, label: name }))
+      }
+      create={{ prompt: t('person.findOrAdd'), valueOf: (newName) => ({ id: newId(), newName }) }}
+      value={value.id}
+      onChange={(picked) => onChange(typeof picked === 'string' ? { id: picked } : picked)}
+      error={error}
+      testID="person"
+    />
+  );
+}
+
+export function usePercentageOptions(): Option<Percentage>[] {
+  const format = useFormat();
+  return PERCENTAGES.map((value) => ({
+    value,
+    label: format.percent(value),
+    testID: `percentage-${value}`,
+  }));
+}
+
+export function useCurrencyOptions(): () => Option<string>[] {
+  const language = useLanguage();
+  return () =>
+    CURRENCIES.map((value) => ({
+      value,
+      label: currencyName(value, language),
+      testID: `currency-${value}`,
+    }));
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { isBuiltIn } from '@tithe/ledger/categories';
+import { signedAmount } from '@tithe/ledger/days';
+import { type Transaction } from '@tithe/ledger/records';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CATEGORY_BADGES, TYPE_BADGES } from '@/constants/categories';
+import { useFormat } from '@/hooks/use-format';
+import { useUncounted } from '@/hooks/use-ledger';
+import { Disc } from '../core/icon';
+import { ListRow } from '../ui/list-row';
+import { Pill } from '../ui/pill';
+
+export function TransactionItem({ transaction }: { transaction: Transaction }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, type, date, category, note, method, countsForTithe } = transaction;
+  const early = useUncounted(date);
+  const income = type === 'income';
+  const kind = category ? format.category(category) : t(`type.${type}`);
+  const caption = [
+    format.day(date),
+    note && category && kind,
+    method === 'cash' && t('method.cash'),
+  ];
+  const unusual =
+    income !== countsForTithe && t(income ? 'transaction.notTithed' : 'transaction.deductible');
+  const remark = early ? t('period.uncounted') : unusual;
+  return (
+    <ListRow
+      lead={
+        <Disc
+          {...(category && isBuiltIn(category) ? CATEGORY_BADGES[category] : TYPE_BADGES[type])}
+        />
+      }
+      caption={caption.filter(Boolean).join(' · ')}
+      title={note || kind}
+      amount={format.signed(signedAmount(transaction))}
+      amountTone={income ? 'positive' : 'text'}
+      details={remark && <Pill text={remark} tone={early ? 'warning' : 'info'} />}
+      onPress={() => navigation.navigate('TransactionForm', { id })}
+      testID="transaction-row"
+    />
+  );
+}

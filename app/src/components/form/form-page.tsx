@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, shadow, space, width } from '@/constants/theme';
+import { type Editor, type Removal } from '@/hooks/use-editor';
+import { usePalette } from '@/hooks/use-palette';
+import { useWide } from '@/hooks/use-wide';
+import { Page } from '../core/page';
+import { Text } from '../core/text';
+import { Button } from '../ui/button';
+import { FigureLine, type Figure } from '../ui/figure-line';
+import { RoundButton } from '../ui/round-button';
+import { FormActions } from './field-row';
+
+/** How much of the form stays in view above an error that is scrolled to. */
+const ABOVE_ERROR = 140;
+
+interface Props {
+  title: string;
+  editor: Editor;
+  /** What saving would do, live. */
+  figure?: Figure;
+  /** Gives the form a delete button. */
+  removal?: Removal;
+  children: ReactNode;
+}
+
+function Dock({ editor, figure }: Pick<Props, 'editor' | 'figure'>): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().brand;
+  const paddingBottom = useSafeAreaInsets().bottom + space.gutter;
+  return (
+    <View style={[styles.dock, { backgroundColor, paddingBottom }]}>
+      {editor.failure !== undefined && (
+        <Text role="alert" aria-live="polite" tone="onBrandDanger" testID="form-error">
+          {editor.failure}
+        </Text>
+      )}
+      {figure && <FigureLine {...figure} strong onBrand testID="live-figure" />}
+      <Button title={t('common.save')} look="white" onPress={editor.save} testID="save" />
+    </View>
+  );
+}
+
+/** A form over its dock: the whole screen on a phone, a side drawer in a wide window. */
+export function FormPage({ title, editor, figure, removal, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wide = useWide();
+  const { scrim } = usePalette();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const revealing = useRef<number[]>([]);
+
+  // Errors arrive together; the topmost of them is the one to show.
+  const reveal = useCallback((view: View): void => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_x, y) => {
+      if (revealing.current.push(y) > 1) return;
+      requestAnimationFrame(() => {
+        const top = Math.min(...revealing.current.splice(0));
+        scroller.current?.scrollTo({ y: Math.max(0, top - ABOVE_ERROR), animated: false });
+      });
+    });
+  }, []);
+
+  const remove = removal && (
+    <RoundButton
+      icon="trash-outline"
+      label={t('common.delete')}
+      onPress={() => editor.remove(removal)}
+      testID="delete"
+    />
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {wide && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={navigation.goBack}
+          style={[styles.fill, { backgroundColor: scrim }]}
+        />
+      )}
+      <View style={wide ? styles.drawer : styles.fill}>
+        <Page
+          title={title}
+          exit="close"
+          actions={remove}
+          list
+          footer={<Dock editor={editor} figure={figure} />}
+        >
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+            <View ref={content} collapsable={false} style={styles.fields}>
+              <FormActions value={{ submit: editor.save, reveal }}>{children}</FormActions>
+            </View>
+          </ScrollView>
+        </Page>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1, minWidth: 0 },
+  drawer: { width: width.drawer, boxShadow: shadow.raised },
+  fields: { padding: space.gutter, paddingTop: space.xs, gap: space.gutter },
+  dock: {
+    width: '100%',
+    maxWidth: width.column,
+    alignSelf: 'center',
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+    padding: space.group,
+    gap: space.m,
+  },
+});

@@ -1,0 +1,35 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, shadow, space, width } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import type { SheetPanelProps } from './sheet-panel';
+
+export function SheetPanel({ head, children }: SheetPanelProps): ReactElement {
+  return (
+    <View style={styles.layer}>
+      <View style={[styles.card, { backgroundColor: usePalette().page }]}>
+        {head}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    flex: 1,
+    zIndex: 1,
+    padding: space.m,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: width.sheet,
+    maxHeight: '100%',
+    borderRadius: radius.card,
+    boxShadow: shadow.raised,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,81 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { Directed } from '../core/direction';
+import { Text } from '../core/text';
+import { RoundButton } from './round-button';
+import { SheetPanel } from './sheet-panel';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Stays under the title while the content scrolls. */
+  sticky?: ReactNode;
+  /** Buttons, pinned under the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open while it is mounted: a sheet on phones, a centred card on the web. */
+export function Sheet({ title, onClose, sticky, footer, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().scrim;
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
+
+  const head = (
+    <View style={styles.head}>
+      <Text variant="section" heading={2} style={styles.title}>
+        {title}
+      </Text>
+      <RoundButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />
+    </View>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Directed>
+        <SheetPanel head={head} onClose={onClose}>
+          {sticky && <View style={styles.sticky}>{sticky}</View>}
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </SheetPanel>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor }]}
+        />
+      </Directed>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.gutter,
+    paddingBottom: space.s,
+  },
+  title: { flex: 1, paddingHorizontal: space.xs },
+  sticky: { paddingHorizontal: space.gutter, paddingBottom: space.s },
+  content: { padding: space.gutter, paddingTop: space.xs, gap: space.m },
+  footer: { paddingHorizontal: space.gutter, paddingBottom: space.gutter, gap: space.s },
+});

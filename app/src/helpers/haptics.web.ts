@@ -1,0 +1,2 @@
+/** A browser gives no haptics. */
+export function vibrate(): void {}

@@ -1,0 +1,31 @@
+import {
+  MAX_FILE_MEGABYTES,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_RECORDS,
+} from '@tithe/ledger/limits';
+import { Refusal } from '@tithe/ledger/refusal';
+import { type ParseKeys } from 'i18next';
+import { StorageFault } from '@/helpers/storage/storage-fault';
+import { i18n } from '.';
+
+const LIMITS = {
+  nameLength: MAX_NAME_LENGTH,
+  noteLength: MAX_NOTE_LENGTH,
+  records: MAX_RECORDS,
+  megabytes: MAX_FILE_MEGABYTES,
+};
+
+/** The sentence for a schema's message: a refusal code, or else a whole translation key. */
+export function refusalText(message: string): string {
+  const key = (message.includes('.') ? message : `refusal.${message}`) as ParseKeys;
+  return i18n.t(i18n.exists(key) ? key : 'refusal.valueInvalid', LIMITS);
+}
+
+/** What to tell the user about a failed edit or file. */
+export function faultText(error: unknown, otherwise: ParseKeys = 'common.saveFailed'): string {
+  if (error instanceof StorageFault) return i18n.t(`fault.${error.code}`);
+  if (!(error instanceof Refusal)) return i18n.t(otherwise);
+  const reason = refusalText(error.code);
+  return error.path ? i18n.t('copy.faultAt', { reason, path: error.path }) : reason;
+}

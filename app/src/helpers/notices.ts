@@ -1,0 +1,37 @@
+import Toast from 'react-native-toast-message';
+import { vibrate } from './haptics';
+import { i18n } from './i18n';
+import { faultText } from './i18n/faults';
+
+const BRIEF_MS = 2_500;
+const LONG_MS = 10_000;
+
+export interface Notice {
+  text: string;
+  failed?: boolean;
+  action?: { label: string; run(): void };
+}
+
+function show(notice: Notice): void {
+  const long = notice.failed || notice.action || notice.text.length > 40;
+  Toast.show({ type: 'notice', props: notice, visibilityTime: long ? LONG_MS : BRIEF_MS });
+}
+
+/** A passing message. With `undo`, it offers to take the change back. */
+export function notify(text: string, undo?: () => Promise<void>): void {
+  const run = (): void => {
+    Toast.hide();
+    undo?.().then(() => notify(i18n.t('common.undone')), notifyFault);
+  };
+  show({ text, action: undo && { label: i18n.t('common.undo'), run } });
+}
+
+export function notifyFailure(text: string): void {
+  vibrate('error');
+  show({ text, failed: true });
+}
+
+/** For a write that failed outside a form. */
+export function notifyFault(error: unknown): void {
+  notifyFailure(faultText(error));
+}

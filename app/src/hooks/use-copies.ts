@@ -1,0 +1,75 @@
+import { readLedgerFile } from '@tithe/ledger/file-reader';
+import { countsOf, ledgerOf, type Counts, type Ledger } from '@tithe/ledger/ledger';
+import { formatMoney } from '@tithe/ledger/money';
+import { currentFigures } from '@tithe/ledger/periods';
+import { type LedgerRecord } from '@tithe/ledger/records';
+import { pickFile } from '@/helpers/files/pick-file';
+import { i18n } from '@/helpers/i18n';
+import { faultText } from '@/helpers/i18n/faults';
+import { notify, notifyFailure } from '@/helpers/notices';
+import { hasAccount } from '@/state/account';
+import { restoreRecords, saveCopy, undoRestore } from '@/state/copies';
+import { confirm, inform } from '@/state/dialog';
+import { useLedgerState } from '@/state/ledger';
+import { usePreferences } from '@/state/preferences';
+import { useToday } from '@/state/today';
+import { useTask, type Task } from './use-task';
+
+const { t } = i18n;
+
+/** "12 transactions", "3 people" and so on. */
+export function countLines(counts: Counts): string[] {
+  return (Object.keys(counts) as (keyof Counts)[]).map((kind) =>
+    t(`count.${kind}`, { count: counts[kind] }),
+  );
+}
+
+function contentsOf(ledger: Ledger): string[] {
+  const { language } = usePreferences.getState();
+  const remaining = currentFigures(ledger)?.remaining ?? 0;
+  const amount = formatMoney(Math.abs(remaining), {
+    language,
+    currency: ledger.settings?.currency ?? '',
+  });
+  return [
+    t('copy.holds', { list: countLines(countsOf(ledger)).join(', ') }),
+    t(remaining < 0 ? 'copy.surplus' : 'copy.remaining', { amount }),
+  ];
+}
+
+/** Shows what checked records hold, asks, puts them in place of the ledger and offers to undo. */
+export async function offerRestore(
+  records: LedgerRecord[],
+  words: { title: string; action: string; done: string },
+): Promise<void> {
+  const replacing = useLedgerState.getState().overview !== undefined;
+  const lines = contentsOf(ledgerOf(records));
+  if (replacing) lines.push(t((await hasAccount()) ? 'copy.replacesEverywhere' : 'copy.replaces'));
+  if (!(await confirm({ ...words, lines }))) return;
+  await restoreRecords(records);
+  notify(words.done, replacing ? undoRestore : undefined);
+}
+
+export function useSaveCopy(): Task {
+  return useTask(() =>
+    saveCopy().catch((error) => notifyFailure(faultText(error, 'copy.saveFailed'))),
+  );
+}
+
+export function useOpenCopy(): Task {
+  const open = async (): Promise<void> => {
+    const bytes = await pickFile();
+    if (!bytes) return;
+    const records = await readLedgerFile(bytes, useToday.getState());
+    await offerRestore(records, {
+      title: t('copy.openTitle'),
+      action: t('copy.open'),
+      done: t('copy.opened'),
+    });
+  };
+  return useTask(() =>
+    open().catch((error) =>
+      inform(t('copy.notOpened'), faultText(error, 'copy.openFailed'), t('common.nothingChanged')),
+    ),
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type Ledger } from '@tithe/ledger/ledger';
+import { type Draft } from '@tithe/ledger/records';
+import { useRef, useState } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { vibrate } from '@/helpers/haptics';
+import { faultText } from '@/helpers/i18n/faults';
+import { notify } from '@/helpers/notices';
+import { confirm } from '@/state/dialog';
+import { edit } from '@/state/ledger';
+import { useUnloadWarning } from './use-unload-warning';
+
+export interface Removal {
+  title: string;
+  lines: string[];
+  rule(ledger: Ledger): Draft[];
+}
+
+export interface Editor {
+  save(): void;
+  /** Asks, deletes, and offers to undo. */
+  remove(removal: Removal): void;
+  /** Why the last write failed. The form keeps what was typed. */
+  failure: string | undefined;
+}
+
+/** A form's life: checked, stored once, and only then closed; leaving it changed asks first. */
+export function useEditor<Input extends FieldValues, Values>(
+  form: UseFormReturn<Input, unknown, Values>,
+  rule: (ledger: Ledger, values: Values) => Draft[],
+  afterSave?: (values: Values) => void,
+): Editor {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [failure, setFailure] = useState<string>();
+  const phase = useRef<'open' | 'writing' | 'stored'>('open');
+
+  useUnloadWarning(isDirty);
+  usePreventRemove(isDirty, async ({ data }) => {
+    const leave =
+      phase.current === 'stored' ||
+      (await confirm({
+        title: t('common.discardTitle'),
+        lines: [t('common.discardBody')],
+        action: t('common.discard'),
+        danger: true,
+      }));
+    if (leave) navigation.dispatch(data.action);
+  });
+
+  async function write(
+    change: (ledger: Ledger) => Draft[],
+    done: (undo: () => Promise<void>) => void,
+  ) {
+    if (phase.current !== 'open') return;
+    phase.current = 'writing';
+    setFailure(undefined);
+    const undo = await edit(change).catch((error: unknown) => setFailure(faultText(error)));
+    phase.current = undo ? 'stored' : 'open';
+    vibrate(undo ? 'success' : 'error');
+    if (!undo) return;
+    if (navigation.isFocused()) navigation.goBack();
+    done(undo);
+  }
+
+  const store = (values: Values): Promise<void> =>
+    write(
+      (ledger) => rule(ledger, values),
+      () => {
+        notify(t('common.saved'));
+        afterSave?.(values);
+      },
+    );
+
+  return {
+    failure,
+    save: () => void form.handleSubmit(store, () => vibrate('error'))(),
+    async remove(removal) {
+      if (!(await confirm({ ...removal, action: t('common.delete'), danger: true }))) return;
+      await write(removal.rule, (undo) => notify(t('common.deleted'), undo));
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import type { faults as english } from '../en/faults';
+import { type French } from '../translation';
+
+export const faults: French<typeof english> = {
+  fault: {
+    title: 'Votre registre ne s’est pas ouvert',
+    unreadable: 'Le stockage de l’appareil n’a pas pu être lu. Rien n’a été modifié ni effacé.',
+    damaged: 'Une partie du registre enregistré est endommagée. Rien n’a été modifié ni effacé.',
+    newer:
+      'Il a été enregistré par une version plus récente de l’application. Mettez-la à jour pour l’ouvrir.',
+    salvage: 'Enregistrer ce qui est lisible',
+    startAgain: 'Le mettre de côté et recommencer',
+    startAgainBody:
+      'Le registre endommagé reste sur l’appareil, inutilisé. Vous pourrez ouvrir une copie, vous connecter ou commencer un registre vide. Enregistrez d’abord ce qui est lisible.',
+  },
+  refusal: {
+    amountEmpty: 'Saisissez un montant.',
+    amountNotNumber: 'Ce n’est pas un nombre. Saisissez des chiffres, par exemple 1250,50.',
+    amountDecimals:
+      'Un montant a deux décimales au plus. Pour les milliers, omettez le séparateur.',
+    amountTooSmall: 'Le montant minimal est 0,01.',
+    amountTooLarge: 'Le montant maximal est 99 999 999,99.',
+    dateInvalid: 'Cette date est incomplète ou n’existe pas.',
+    dateTooFar: 'La date ne peut pas dépasser un an à partir d’aujourd’hui.',
+    rangeReversed: 'La date de fin précède la date de début.',
+    nameEmpty: 'Le nom ne peut pas être vide.',
+    nameTooLong: 'Un nom compte {{nameLength}} caractères au plus.',
+    noteTooLong: 'Une note compte {{noteLength, number}} caractères au plus.',
+    personMissing: 'Choisissez le bénéficiaire.',
+    timeDebtNeedsDate: 'Une dette différée doit avoir une échéance.',
+    paidLowered:
+      'Le montant versé est la somme des versements. Pour le réduire, modifiez ou supprimez un versement ci-dessous.',
+    labelNeedsLess:
+      'Ce statut suppose un versement inférieur au montant, or la promesse est entièrement payée.',
+    labelNeedsExact: '« Payé » suppose que le montant exact soit versé.',
+    labelNeedsMore: '« Payé en plus » suppose un versement supérieur au montant.',
+    periodInFuture: 'Une période commence au plus tard aujourd’hui.',
+    periodNotAfterLast:
+      'Une nouvelle période doit commencer après le début de la période en cours.',
+    periodNotBeforeNext: 'La première période doit commencer avant la deuxième.',
+    periodOnlyOne: 'La première période ne peut pas être annulée. Vous pouvez déplacer son début.',
+    periodRepeated: 'Deux périodes commencent le même jour.',
+    openingNotFirst: 'Seule la première période peut avoir un solde de départ.',
+    idRepeated: 'Deux écritures ont le même identifiant.',
+    valueInvalid: 'Une valeur est absente ou incorrecte.',
+    ledgerFull: 'Un registre contient {{records, number}} écritures au plus.',
+    fileTooLarge: 'Le fichier dépasse la limite de {{megabytes}} Mo.',
+    fileEmpty: 'Le fichier est vide.',
+    fileNotText: 'Ce n’est pas un fichier de registre, ou il n’a pas été enregistré en UTF-8.',
+    fileCutOff: 'Le fichier est tronqué ou endommagé.',
+    fileForeign: 'Ce n’est pas un fichier de registre Tithe Tracking.',
+    fileNewer:
+      'Le fichier vient d’une version plus récente de l’application. Mettez-la à jour pour l’ouvrir.',
+  },
+};

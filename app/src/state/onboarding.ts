@@ -1,0 +1,13 @@
+import { dayOf } from '@tithe/ledger/dates';
+import { type Percentage } from '@tithe/ledger/records';
+import { missingBasics } from '@tithe/ledger/settings';
+import { ledgerStore } from './ledger';
+import { usePreferences } from './preferences';
+
+/** Begins the ledger, but for whatever another tab or a first sync has brought meanwhile. */
+export async function beginLedger(currency: string, percentage: Percentage): Promise<void> {
+  await usePreferences.update({ language: usePreferences.getState().language });
+  await ledgerStore.commit(({ ledger }) => ({
+    put: missingBasics(ledger, { currency, percentage }, dayOf(Date.now())),
+  }));
+}
