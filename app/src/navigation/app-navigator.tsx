@@ -1,0 +1,78 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StackRoutes } from '@/constants/routes';
+import { navigator, openWaitingRoute } from '@/helpers/navigator';
+import { useDirection } from '@/hooks/use-language';
+import { usePalette } from '@/hooks/use-palette';
+import { useWide } from '@/hooks/use-wide';
+import { useLedgerState } from '@/state/ledger';
+import { deferredScreen } from './deferred';
+import { linking } from './linking';
+import { screenLayout } from './screen-frame';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const screens = (...names: (keyof StackRoutes)[]): ReactElement[] =>
+  names.map((name) => <Stack.Screen key={name} name={name} component={deferredScreen(name)} />);
+
+const WELCOME = screens('Onboarding');
+const PAGES = screens(
+  'Breakdown',
+  'Person',
+  'Periods',
+  'DuePledges',
+  'Wallet',
+  'Statistics',
+  'Paywall',
+  'Backups',
+  'DeleteData',
+);
+const FORMS = screens(
+  'TransactionForm',
+  'PersonForm',
+  'PledgeForm',
+  'PaymentForm',
+  'PeriodForm',
+  'ReminderForm',
+);
+const PUBLIC = screens('DeleteAccount', 'Privacy');
+
+export function AppNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const wide = useWide();
+  const hasLedger = useLedgerState((state) => state.overview !== undefined);
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      direction={useDirection()}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={openWaitingRoute}
+    >
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+        {hasLedger ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            {PAGES}
+            <Stack.Group
+              screenOptions={
+                wide ? { presentation: 'containedTransparentModal', animation: 'fade' } : {}
+              }
+            >
+              {FORMS}
+            </Stack.Group>
+          </>
+        ) : (
+          WELCOME
+        )}
+        {PUBLIC}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import '@/helpers/strict-policy';
+import { type ReactElement } from 'react';
+import { DialogHost } from '@/components/ui/dialog-host';
+import { account } from './account';
+import { core } from './core';
+import { type Screens } from './feature';
+import { premium } from './premium';
+import { reminders } from './reminders';
+import { sync } from './sync';
+
+/** All that the first screen can do without. On the web it is a second file, fetched after it. */
+
+export { AdBanner } from '@/views/premium/ad-banner';
+export { CrashScreen } from '@/views/premium/crash-screen';
+export { StorageTrouble } from '@/views/storage-trouble';
+
+const FEATURES = [core, account, sync, reminders, premium];
+
+export const screens: Screens = Object.assign({}, ...FEATURES.map((feature) => feature.screens));
+
+export function start(): void {
+  for (const feature of FEATURES) feature.start?.();
+}
+
+export function Overlays(): ReactElement {
+  return (
+    <>
+      {FEATURES.map(({ Overlay }, index) => Overlay && <Overlay key={index} />)}
+      <DialogHost />
+    </>
+  );
+}

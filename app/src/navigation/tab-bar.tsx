@@ -1,0 +1,91 @@
+import { type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/core/icon';
+import { Tap } from '@/components/core/tap';
+import { Text } from '@/components/core/text';
+import { type TabRoutes } from '@/constants/routes';
+import { radius, space, type, wash, width } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useWide } from '@/hooks/use-wide';
+
+const ICONS = {
+  Home: 'home',
+  Transactions: 'swap-vertical',
+  People: 'people',
+  Reminders: 'notifications',
+  Settings: 'settings',
+} as const;
+
+/** A bar at the bottom, or a rail at the start of a wide window. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const wide = useWide();
+  const frame = wide
+    ? [styles.rail, { paddingTop: insets.top + space.group }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
+  return (
+    <View
+      role="navigation"
+      style={[frame, { backgroundColor: palette.card, borderColor: palette.border }]}
+    >
+      {wide && (
+        <Text variant="section" tone="accent" style={styles.name}>
+          {t('common.appName')}
+        </Text>
+      )}
+      <View role="tablist" style={wide ? styles.column : styles.row}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const chosen = index === state.index;
+          const tone = chosen ? 'accent' : 'muted';
+          const ground = chosen && { backgroundColor: wash(palette.accent) };
+          return (
+            <Tap
+              key={route.key}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => navigation.navigate(name)}
+              style={wide ? [styles.railTab, ground] : styles.barTab}
+              testID={`tab-${name.toLowerCase()}`}
+            >
+              <View style={!wide && [styles.bubble, ground]}>
+                <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
+              </View>
+              <Text
+                variant={wide ? 'row' : 'tab'}
+                tone={tone}
+                allowFontScaling={wide}
+                style={!wide && styles.fixed}
+              >
+                {t(`tab.${name}`)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  row: { flexDirection: 'row', paddingHorizontal: 2 },
+  barTab: { flexGrow: 1, flexShrink: 0, alignItems: 'center', gap: 2, paddingVertical: space.s },
+  bubble: { paddingHorizontal: space.m, paddingVertical: 3, borderRadius: radius.chip },
+  // Five labels share one line, so they keep their size, as in the systems' own bars.
+  fixed: { fontSize: type.tab.size },
+  rail: { minWidth: width.rail, borderEndWidth: 1, paddingHorizontal: space.m, gap: space.group },
+  name: { paddingHorizontal: space.gutter },
+  column: { gap: space.xs },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.m,
+    borderRadius: radius.button,
+  },
+});

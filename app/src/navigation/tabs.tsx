@@ -1,0 +1,33 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { type ReactElement } from 'react';
+import { type TabRoutes } from '@/constants/routes';
+import { useDirection } from '@/hooks/use-language';
+import { useWide } from '@/hooks/use-wide';
+import { Home } from '@/views/home/home';
+import { deferred, deferredScreen } from './deferred';
+import { screenLayout } from './screen-frame';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const AdBanner = deferred((features) => features.AdBanner);
+const OTHER_TABS = (['Transactions', 'People', 'Reminders', 'Settings'] as const).map((name) => (
+  <Tab.Screen key={name} name={name} component={deferredScreen(name)} />
+));
+
+const HomeTab = (): ReactElement => <Home foot={<AdBanner />} />;
+const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+export function Tabs(): ReactElement {
+  const start = useDirection() === 'rtl' ? 'right' : 'left';
+  const tabBarPosition = useWide() ? start : 'bottom';
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenLayout={screenLayout}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tab.Screen name="Home" component={HomeTab} />
+      {OTHER_TABS}
+    </Tab.Navigator>
+  );
+}

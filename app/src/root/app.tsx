@@ -1,0 +1,52 @@
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Directed } from '@/components/core/direction';
+import { NoticeHost } from '@/components/ui/notice-host';
+import { AppNavigator } from '@/navigation/app-navigator';
+import { deferred, loadFeatures } from '@/navigation/deferred';
+import { ledgerStore, loadLedger, openLedger, useLedgerState } from '@/state/ledger';
+import { usePreferences } from '@/state/preferences';
+import { followTheDay } from '@/state/today';
+import { CrashBoundary } from './crash-boundary';
+
+const StorageTrouble = deferred((features) => features.StorageTrouble);
+const Overlays = deferred((features) => features.Overlays);
+
+void preventAutoHideAsync();
+
+/** What the first screen did not wait for. */
+async function loadTheRest(): Promise<void> {
+  await Promise.all([loadFeatures(), loadLedger()]);
+  // Stray pages only take room; the next start tries again.
+  await ledgerStore.sweep().catch(() => undefined);
+}
+
+export function App(): ReactElement {
+  const [started, setStarted] = useState(false);
+  const fault = useLedgerState((state) => state.fault);
+  const hasLedger = useLedgerState((state) => state.overview !== undefined);
+
+  useEffect(() => {
+    // Unread preferences leave the device's language; an unread ledger shows as a fault.
+    void Promise.allSettled([usePreferences.load(), openLedger()]).then(() => setStarted(true));
+    return followTheDay();
+  }, []);
+  useEffect(() => {
+    if (!started) return;
+    hideSplash();
+    setTimeout(loadTheRest);
+  }, [started]);
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar style={hasLedger || fault ? 'auto' : 'light'} />
+      <Directed>
+        <CrashBoundary>{started && (fault ? <StorageTrouble /> : <AppNavigator />)}</CrashBoundary>
+        <Overlays />
+        <NoticeHost />
+      </Directed>
+    </SafeAreaProvider>
+  );
+}

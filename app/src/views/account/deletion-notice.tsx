@@ -1,0 +1,3 @@
+export function DeletionNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SignInButton(): null {
+  return null;
+}

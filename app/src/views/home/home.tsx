@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasRunAYear } from '@tithe/ledger/periods';
+import { type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PledgeItem } from '@/components/cards/pledge-item';
+import { TransactionItem } from '@/components/cards/transaction-item';
+import { Group, SectionTitle } from '@/components/core/card';
+import { Columns, Page } from '@/components/core/page';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chips';
+import { SettingRow } from '@/components/ui/setting-row';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useLedgerState } from '@/state/ledger';
+import { useToday } from '@/state/today';
+import { AddMenu } from './add-menu';
+import { Shortcuts } from './shortcuts';
+import { TitheCard } from './tithe-card';
+
+function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={{ gap: space.s }}>
+      <SectionTitle title={title} />
+      <Group>{children}</Group>
+    </View>
+  );
+}
+
+/** Drawn from the stored overview alone, so it shows before the records are read. */
+export function Home({ foot }: { foot: ReactNode }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const overview = useLedgerState((state) => state.overview);
+  if (!overview) return null;
+  const { figures, nextPledges, lastTransactions } = overview;
+  const since = (
+    <Chip
+      title={t('period.since', { day: format.day(figures.period.start) })}
+      onPress={() => navigation.navigate('Periods')}
+      testID="home-period"
+    />
+  );
+
+  return (
+    <Page title={t('tab.Home')} actions={since} floating={<AddMenu />} footer={foot} columns>
+      <Columns>
+        <>
+          <TitheCard overview={overview} />
+          {hasRunAYear(figures.period, today) && (
+            <Banner text={t('home.yearPassed')} icon="calendar">
+              <Button
+                small
+                title={t('period.start')}
+                onPress={() => navigation.navigate('PeriodForm')}
+                testID="offer-period"
+              />
+            </Banner>
+          )}
+          <Shortcuts />
+        </>
+        <>
+          <Section title={t('home.nextPledges')}>
+            {nextPledges.map((standing) => (
+              <PledgeItem
+                key={standing.pledge.id}
+                standing={standing}
+                title={standing.personName ?? t('person.removed')}
+              />
+            ))}
+            {nextPledges.length === 0 && (
+              <SettingRow
+                icon="calendar"
+                title={t('home.noPledges')}
+                detail={t('home.noPledgesHint')}
+                onPress={() => navigation.navigate('PledgeForm')}
+              />
+            )}
+          </Section>
+          <Section title={t('home.lastTransactions')}>
+            {lastTransactions.map((transaction) => (
+              <TransactionItem key={transaction.id} transaction={transaction} />
+            ))}
+            {lastTransactions.length === 0 && (
+              <SettingRow
+                icon="swap-vertical"
+                title={t('transaction.empty')}
+                detail={t('transaction.emptyHint')}
+                onPress={() => navigation.navigate('TransactionForm')}
+              />
+            )}
+          </Section>
+        </>
+      </Columns>
+    </Page>
+  );
+}

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  PEOPLE_SORTS,
+  queryPeople,
+  recipientsOf,
+  type PeopleQuery,
+  type Recipient,
+} from '@tithe/ledger/people';
+import { isOverdue } from '@tithe/ledger/pledges';
+import { LABELS, type Label } from '@tithe/ledger/records';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonDisc } from '@/components/cards/person-disc';
+import { Page } from '@/components/core/page';
+import { Button } from '@/components/ui/button';
+import { Chip, ChipStrip } from '@/components/ui/chips';
+import { EmptyState } from '@/components/ui/empty-state';
+import { GroupedList } from '@/components/ui/grouped-list';
+import { ListRow } from '@/components/ui/list-row';
+import { Pill } from '@/components/ui/pill';
+import { RoundButton } from '@/components/ui/round-button';
+import { SearchBox } from '@/components/ui/search-box';
+import { SortChip } from '@/components/ui/sort-chip';
+import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/hooks/use-language';
+import { useLedger } from '@/hooks/use-ledger';
+import { useToday } from '@/state/today';
+
+function RecipientItem({ recipient }: { recipient: Recipient }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { person, nextDue, outstandingMinor } = recipient;
+  const due = nextDue?.pledge.dueDate;
+  const open = outstandingMinor > 0;
+  return (
+    <ListRow
+      lead={<PersonDisc name={person?.name} />}
+      caption={
+        due
+          ? t('pledge.dueOn', { day: format.day(due) })
+          : t(open ? 'pledge.undated' : 'person.settled')
+      }
+      title={person?.name ?? t('person.removed')}
+      amount={format.money(outstandingMinor)}
+      amountTone={open ? 'text' : 'muted'}
+      details={
+        nextDue && isOverdue(nextDue, today) && <Pill text={t('pledge.overdue')} tone="danger" />
+      }
+      onPress={() => navigation.navigate('Person', person && { id: person.id })}
+      testID="person-row"
+    />
+  );
+}
+
+const idOf = ({ person }: Recipient): string => person?.id ?? '';
+const rowOf = (recipient: Recipient): ReactElement => <RecipientItem recipient={recipient} />;
+
+export function People(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const ledger = useLedger();
+  const [text, setText] = useState('');
+  const [label, setLabel] = useState<Label>();
+  const [sort, setSort] = useState<PeopleQuery['sort']>('name');
+  const add = (): void => navigation.navigate('PersonForm');
+
+  const query = useMemo(() => ({ text, label, sort }), [text, label, sort]);
+  const sections = useMemo(
+    () => [{ key: 'people', items: queryPeople(ledger, query, language, t('person.removed')) }],
+    [ledger, query, language, t],
+  );
+
+  const controls = (
+    <>
+      <SearchBox label={t('person.search')} onSearch={setText} testID="people-search" />
+      <ChipStrip>
+        <SortChip
+          options={PEOPLE_SORTS.map((value) => ({
+            value,
+            label: t(`sort.${value}`),
+            testID: `sort-${value}`,
+          }))}
+          value={sort}
+          onChange={setSort}
+        />
+        {LABELS.map((each) => (
+          <Chip
+            key={each}
+            toggle
+            title={t(`label.${each}`)}
+            chosen={each === label}
+            onPress={() => setLabel(each === label ? undefined : each)}
+            testID={`filter-${each}`}
+          />
+        ))}
+      </ChipStrip>
+    </>
+  );
+  const empty =
+    recipientsOf(ledger).size > 0 ? (
+      <EmptyState icon="search" title={t('common.noMatch')} body={t('common.noMatchHint')} />
+    ) : (
+      <EmptyState icon="people" title={t('person.empty')} body={t('person.emptyHint')}>
+        <Button title={t('common.add')} icon="add" onPress={add} />
+      </EmptyState>
+    );
+
+  return (
+    <Page
+      list
+      title={t('tab.People')}
+      sticky={controls}
+      floating={
+        <RoundButton main icon="add" label={t('person.new')} onPress={add} testID="add-person" />
+      }
+    >
+      <GroupedList query={query} sections={sections} keyOf={idOf} renderRow={rowOf} empty={empty} />
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { deletePerson, personSchema, savePerson } from '@tithe/ledger/forms/person';
+import { type Ledger } from '@tithe/ledger/ledger';
+import { recipientsOf } from '@tithe/ledger/people';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { NoteField } from '@/components/cards/ledger-fields';
+import { Group } from '@/components/core/card';
+import { FormPage } from '@/components/form/form-page';
+import { TextField } from '@/components/form/text-field';
+import { type ScreenProps } from '@/constants/routes';
+import { newId } from '@/helpers/ids';
+import { useEditor } from '@/hooks/use-editor';
+import { useField } from '@/hooks/use-field';
+import { useFormat } from '@/hooks/use-format';
+import { useLedger } from '@/hooks/use-ledger';
+
+export function PersonForm({ route }: ScreenProps<'PersonForm'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ledger = useLedger();
+  const [existing] = useState(() => ledger.people.get(route.params?.id ?? ''));
+  const [id] = useState(() => existing?.id ?? newId());
+  const form = useForm({
+    resolver: zodResolver(personSchema),
+    defaultValues: { name: existing?.name ?? '', note: existing?.note ?? '' },
+  });
+  const editor = useEditor(form, (latest, values) => savePerson(latest, id, values));
+  const name = useField(form.control, 'name');
+  const note = useField(form.control, 'note');
+
+  const figure = existing && {
+    label: t('person.outstanding'),
+    value: format.money(recipientsOf(ledger).get(id)?.outstandingMinor ?? 0),
+  };
+  const deletion = existing && {
+    title: t('person.deleteTitle', { name: existing.name }),
+    lines: [t('person.deleteBody')],
+    rule: (latest: Ledger) => deletePerson(latest, id),
+  };
+  return (
+    <FormPage
+      title={t(existing ? 'person.edit' : 'person.new')}
+      editor={editor}
+      figure={figure}
+      removal={deletion}
+    >
+      <Group>
+        <TextField
+          label={t('field.name')}
+          placeholder={t('person.nameHint')}
+          autoFocus
+          autoCapitalize="words"
+          testID="name"
+          {...name}
+        />
+        <NoteField {...note} />
+      </Group>
+    </FormPage>
+  );
+}

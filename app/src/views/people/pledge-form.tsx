@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  pledgeInput,
+  pledgeSchema,
+  savePledge,
+  typedSums,
+  type PledgeInput,
+} from '@tithe/ledger/forms/pledge';
+import { amountText } from '@tithe/ledger/money';
+import { standingOf } from '@tithe/ledger/pledges';
+import { LABELS, removal, type Label } from '@tithe/ledger/records';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MethodField, NoteField, PersonField } from '@/components/cards/ledger-fields';
+import { Group } from '@/components/core/card';
+import { ChoiceField } from '@/components/form/choice-field';
+import { DateField } from '@/components/form/date-field';
+import { FormPage } from '@/components/form/form-page';
+import { AmountField, TextField } from '@/components/form/text-field';
+import { type ScreenProps } from '@/constants/routes';
+import { newId } from '@/helpers/ids';
+import { useEditor } from '@/hooks/use-editor';
+import { useField, useReadingContext } from '@/hooks/use-field';
+import { useFormat } from '@/hooks/use-format';
+import { useLedger } from '@/hooks/use-ledger';
+import { PledgeActions, PledgePayments } from './pledge-extras';
+
+export function PledgeForm({ route }: ScreenProps<'PledgeForm'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const context = useReadingContext();
+  const ledger = useLedger();
+  const [existing] = useState(() => ledger.pledges.get(route.params?.id ?? ''));
+  const [ids] = useState(() => ({ pledge: existing?.id ?? newId(), payment: newId() }));
+  const standing = existing && standingOf(existing, ledger);
+  const paidBefore = standing?.paidMinor ?? 0;
+  const schema = useMemo(() => pledgeSchema(context, paidBefore), [context, paidBefore]);
+  const stored = pledgeInput(standing, route.params?.personId, context);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: stored });
+  const { isSubmitted } = useFormState({ control: form.control });
+  const editor = useEditor(form, (latest, values) => savePledge(latest, ids, values, context));
+
+  // A payment recorded from here, or on another device, shows in these two fields at once.
+  const { resetField } = form;
+  useEffect(() => {
+    resetField('paidMinor', { defaultValue: stored.paidMinor });
+    resetField('label', { defaultValue: stored.label });
+  }, [resetField, stored.paidMinor, stored.label]);
+
+  const amount = useField(form.control, 'amountMinor');
+  const person = useField(form.control, 'person');
+  const dueDate = useField(form.control, 'dueDate');
+  const label = useField(form.control, 'label');
+  const paid = useField(form.control, 'paidMinor');
+  const method = useField(form.control, 'method');
+  const note = useField(form.control, 'note');
+  const [deferred, setDeferred] = useState(existing?.deferred ?? false);
+  const typed = { amountMinor: amount.value, paidMinor: paid.value };
+  const sums = typedSums(typed, deferred, context);
+
+  /** Errors that were shown follow the fields that bear on them. */
+  const change = (
+    values: Partial<Pick<PledgeInput, 'amountMinor' | 'paidMinor' | 'label'>>,
+  ): void => {
+    if (values.amountMinor !== undefined) amount.onChange(values.amountMinor);
+    if (values.paidMinor !== undefined) paid.onChange(values.paidMinor);
+    label.onChange(
+      values.label ?? typedSums({ ...typed, ...values }, deferred, context).label ?? label.value,
+    );
+    if (isSubmitted) void form.trigger();
+  };
+  const chooseLabel = (picked: Label): void => {
+    if (picked === 'unpaid' || picked === 'time_debt') setDeferred(picked === 'time_debt');
+    const fill = picked === 'paid' && sums.outstandingMinor > 0;
+    change({
+      label: picked,
+      paidMinor: fill ? amountText(sums.amountMinor, context.language) : undefined,
+    });
+  };
+  const raising = sums.paidMinor > paidBefore;
+  const deletion = existing && {
+    title: t('pledge.deleteTitle'),
+    lines: [t('pledge.deleteBody')],
+    rule: () => [removal(existing)],
+  };
+
+  return (
+    <FormPage
+      title={t(existing ? 'pledge.one' : 'pledge.new')}
+      editor={editor}
+      figure={{ label: t('pledge.left'), value: format.money(sums.outstandingMinor) }}
+      removal={deletion}
+    >
+      <Group>
+        <AmountField
+          label={t('field.amount')}
+          autoFocus={!existing}
+          {...amount}
+          onChange={(amountMinor) => change({ amountMinor })}
+        />
+        <PersonField {...person} />
+        <DateField clearable label={t('field.dueDate')} testID="due-date" {...dueDate} />
+      </Group>
+      {existing && <PledgeActions pledgeId={existing.id} />}
+      <Group>
+        <ChoiceField
+          label={t('field.label')}
+          options={LABELS.map((value) => ({
+            value,
+            label: t(`label.${value}`),
+            testID: `choose-${value}`,
+          }))}
+          hint={label.value === 'time_debt' ? t('pledge.timeDebtHint') : undefined}
+          {...label}
+          onChange={chooseLabel}
+        />
+        <TextField
+          label={t('pledge.paid')}
+          inputMode="decimal"
+          placeholder="0"
+          hint={raising ? t('pledge.raiseHint') : undefined}
+          testID="paid-amount"
+          {...paid}
+          onChange={(paidMinor) => change({ paidMinor })}
+        />
+        {raising && <MethodField {...method} />}
+      </Group>
+      {existing && <PledgePayments pledge={existing} />}
+      <Group>
+        <NoteField {...note} />
+      </Group>
+    </FormPage>
+  );
+}

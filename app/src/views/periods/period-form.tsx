@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  periodInput,
+  periodSchema,
+  savePeriod,
+  type PeriodValues,
+} from '@tithe/ledger/forms/period';
+import { type Ledger } from '@tithe/ledger/ledger';
+import { CARRIES, FIRST_PERIOD_ID, type Draft } from '@tithe/ledger/records';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePercentageOptions } from '@/components/cards/ledger-fields';
+import { Group } from '@/components/core/card';
+import { ChoiceField } from '@/components/form/choice-field';
+import { DateField } from '@/components/form/date-field';
+import { FormPage } from '@/components/form/form-page';
+import { TextField } from '@/components/form/text-field';
+import { SettingRow } from '@/components/ui/setting-row';
+import { type ScreenProps } from '@/constants/routes';
+import { useEditor } from '@/hooks/use-editor';
+import { useField, useReadingContext } from '@/hooks/use-field';
+import { useFormat } from '@/hooks/use-format';
+import { useLedger } from '@/hooks/use-ledger';
+import { usePreview, useRemainingFigure } from '@/hooks/use-live-figure';
+
+const SIDES = ['owed', 'ahead'] as const;
+
+export function PeriodForm({ route }: ScreenProps<'PeriodForm'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const context = useReadingContext();
+  const ledger = useLedger();
+  const [id] = useState(() => {
+    const asked = route.params?.id;
+    return asked === FIRST_PERIOD_ID ? asked : ledger.periods.get(asked ?? '')?.id;
+  });
+  const first = id === FIRST_PERIOD_ID;
+  const schema = useMemo(() => periodSchema(ledger, id, context), [ledger, id, context]);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: periodInput(ledger, id, context),
+  });
+  const rule = (latest: Ledger, values: PeriodValues): Draft[] =>
+    savePeriod(latest, id, values, context.today);
+  const editor = useEditor(form, rule);
+  const figure = useRemainingFigure(usePreview(form.control, schema, rule));
+  const percentages = usePercentageOptions();
+
+  const start = useField(form.control, 'start');
+  const percentage = useField(form.control, 'percentage');
+  const carry = useField(form.control, 'carry');
+  const opening = useField(form.control, 'opening');
+  const side = useField(form.control, 'side');
+
+  return (
+    <FormPage
+      title={t(first ? 'period.first' : id ? 'period.edit' : 'period.new')}
+      editor={editor}
+      figure={figure}
+    >
+      <Group footnote={t(first ? 'period.firstHint' : 'period.ownDeductions')}>
+        {id && !first ? (
+          <SettingRow title={t('period.startsOn')} value={format.day(start.value)} />
+        ) : (
+          <DateField label={t('period.startsOn')} testID="period-start" {...start} />
+        )}
+        <ChoiceField label={t('settings.percentage')} options={percentages} {...percentage} />
+      </Group>
+      {first ? (
+        <Group footnote={t('period.openingHint')}>
+          <TextField
+            label={t('tithe.opening')}
+            inputMode="decimal"
+            placeholder="0"
+            testID="amount"
+            {...opening}
+          />
+          <ChoiceField
+            label={t('period.side')}
+            options={SIDES.map((value) => ({
+              value,
+              label: t(`period.${value}`),
+              testID: `opening-${value}`,
+            }))}
+            {...side}
+          />
+        </Group>
+      ) : (
+        <Group footnote={t('period.carryHint')}>
+          <ChoiceField
+            label={t('period.carry')}
+            options={CARRIES.map((value) => ({
+              value,
+              label: t(`carry.${value}`),
+              testID: `carry-${value}`,
+            }))}
+            {...carry}
+          />
+        </Group>
+      )}
+    </FormPage>
+  );
+}

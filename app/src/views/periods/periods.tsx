@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { undoLatestPeriod } from '@tithe/ledger/forms/period';
+import { periodFigures } from '@tithe/ledger/periods';
+import { FIRST_PERIOD_ID } from '@tithe/ledger/records';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '@/components/core/card';
+import { Page } from '@/components/core/page';
+import { ListRow } from '@/components/ui/list-row';
+import { SettingRow } from '@/components/ui/setting-row';
+import { notify } from '@/helpers/notices';
+import { useFormat } from '@/hooks/use-format';
+import { useLedger } from '@/hooks/use-ledger';
+import { useTask } from '@/hooks/use-task';
+import { confirm } from '@/state/dialog';
+import { edit } from '@/state/ledger';
+import { periodSpan } from './period-span';
+
+export function Periods(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const periods = periodFigures(useLedger()).reverse();
+  const undoLatest = useTask(async () => {
+    const action = t('period.undoLatest');
+    if (!(await confirm({ title: action, lines: [t('period.undoBody')], action, danger: true })))
+      return;
+    notify(t('period.undone'), await edit(undoLatestPeriod));
+  });
+
+  return (
+    <Page title={t('period.title')} exit="back">
+      <Group footnote={t('period.neverEnds')}>
+        {periods.map((figures) => (
+          <ListRow
+            key={figures.period.id}
+            caption={`${format.percent(figures.period.percentage)} · ${t(figures.remaining < 0 ? 'tithe.surplus' : 'tithe.remaining')}`}
+            title={periodSpan(figures, format)}
+            amount={format.money(Math.abs(figures.remaining))}
+            amountTone={figures.remaining < 0 ? 'positive' : 'text'}
+            onPress={() => navigation.navigate('Breakdown', { id: figures.period.id })}
+            testID="period-row"
+          />
+        ))}
+      </Group>
+      <Group>
+        <SettingRow
+          icon="add"
+          title={t('period.start')}
+          onPress={() => navigation.navigate('PeriodForm')}
+          testID="start-period"
+        />
+        <SettingRow
+          icon="flag"
+          title={t('period.first')}
+          onPress={() => navigation.navigate('PeriodForm', { id: FIRST_PERIOD_ID })}
+          testID="first-period"
+        />
+        {periods.length > 1 && (
+          <SettingRow
+            danger
+            icon="arrow-undo"
+            title={t('period.undoLatest')}
+            onPress={undoLatest.run}
+            testID="undo-period"
+          />
+        )}
+      </Group>
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export function AdBanner(): null {
+  return null;
+}

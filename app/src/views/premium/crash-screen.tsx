@@ -1,0 +1,3 @@
+export function CrashScreen(_props: { error: unknown; retry(): void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PremiumGroup(): null {
+  return null;
+}

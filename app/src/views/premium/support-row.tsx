@@ -1,0 +1,3 @@
+export function SupportRow(): null {
+  return null;
+}

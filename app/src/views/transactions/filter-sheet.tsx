@@ -1,0 +1,102 @@
+import { categoriesOf } from '@tithe/ledger/categories';
+import { rangeFault } from '@tithe/ledger/days';
+import { METHODS, TRANSACTION_TYPES } from '@tithe/ledger/records';
+import { type TransactionFilters } from '@tithe/ledger/transaction-query';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '@/components/core/card';
+import { ChoiceField, PickField } from '@/components/form/choice-field';
+import { DateField } from '@/components/form/date-field';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { refusalText } from '@/helpers/i18n/faults';
+import { useFormat } from '@/hooks/use-format';
+import { useLedger } from '@/hooks/use-ledger';
+
+interface Props {
+  filters: TransactionFilters;
+  onChange(filters: TransactionFilters): void;
+  onClose(): void;
+}
+
+export function FilterSheet({ filters, onChange, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ledger = useLedger();
+  const { type, method, category, from = '', to = '' } = filters;
+  const set = (change: TransactionFilters): void => onChange({ ...filters, ...change });
+  const all = { value: undefined, label: t('common.all') };
+  const fault = rangeFault(filters);
+  const footer = (
+    <>
+      <Button title={t('common.done')} onPress={onClose} testID="filters-done" />
+      <Button
+        look="link"
+        title={t('transaction.clearFilters')}
+        onPress={() => onChange({})}
+        testID="filters-clear"
+      />
+    </>
+  );
+  return (
+    <Sheet title={t('transaction.filters')} onClose={onClose} footer={footer}>
+      <Group>
+        <ChoiceField
+          label={t('field.type')}
+          options={[
+            all,
+            ...TRANSACTION_TYPES.map((value) => ({
+              value,
+              label: t(`type.${value}`),
+              testID: `filter-${value}`,
+            })),
+          ]}
+          value={type}
+          onChange={(picked) => set({ type: picked })}
+        />
+        <ChoiceField
+          label={t('field.method')}
+          options={[
+            all,
+            ...METHODS.map((value) => ({
+              value,
+              label: t(`method.${value}`),
+              testID: `filter-${value}`,
+            })),
+          ]}
+          value={method}
+          onChange={(picked) => set({ method: picked })}
+        />
+        <PickField
+          label={t('field.category')}
+          shown={category ? format.category(category) : all.label}
+          options={() => [
+            all,
+            ...categoriesOf(ledger, type).map((value) => ({
+              value,
+              label: format.category(value),
+            })),
+          ]}
+          value={category}
+          onChange={(picked) => set({ category: picked })}
+          testID="filter-category"
+        />
+        <DateField
+          clearable
+          label={t('field.from')}
+          value={from}
+          onChange={(day) => set({ from: day })}
+          testID="filter-from"
+        />
+        <DateField
+          clearable
+          label={t('field.to')}
+          value={to}
+          onChange={(day) => set({ to: day })}
+          error={fault && refusalText(fault)}
+          testID="filter-to"
+        />
+      </Group>
+    </Sheet>
+  );
+}
