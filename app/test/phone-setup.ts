@@ -1,0 +1,45 @@
+import 'react-native-gesture-handler/jestSetup';
+
+/** Native modules that Node lacks. A test may mock any of them again. */
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./doubles/async-storage'));
+jest.mock('expo-notifications', () => require('./doubles/expo-notifications'));
+jest.mock('expo-secure-store', () => require('./doubles/secure-store'));
+jest.mock('expo-file-system', () => require('./doubles/file-system'));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri) => require('./doubles/file-system').disk.share(uri),
+}));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => require('./doubles/file-system').disk.pick(),
+}));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    randomUUID: () => crypto.randomUUID(),
+    getRandomBytes: (count) => new Uint8Array(crypto.randomBytes(count)),
+    getRandomValues: (array) => crypto.randomFillSync(array),
+    digestStringAsync: async (_, text) => crypto.createHash('sha256').update(text).digest('hex'),
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  };
+});
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' }],
+}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(70),
+  };
+});

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+/** Runs against the production build in dist/, which `npm test` makes first. */
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IE',
+    timezoneId: 'Europe/Paris',
+    actionTimeout: 30_000,
+  },
+});
