@@ -5,14 +5,18 @@ import { type Progress, type RefusedRecord } from '@/helpers/sync/engine';
 import { type Question } from '@/helpers/sync/join';
 import { deviceState } from './device-state';
 
+/** `storage`: the device could not read or save. */
+export type SyncFailure = ApiErrorCode | 'storage';
+
 /** How the present sign-in's sync stands. */
 export interface SignInStatus {
   /** The ledger holds the cloud's records. Until then it may lack most of them. */
   firstPullEnded: boolean;
+  /** A first sync, or one that the user asked for, is under way. Routine ones do not show. */
   running: boolean;
   progress: Progress | undefined;
-  /** Why the last run failed. `storage`: the device could not read or save. */
-  failure: ApiErrorCode | 'storage' | undefined;
+  /** Why the last run failed. */
+  failure: SyncFailure | undefined;
   /** Nothing is sent or changed until the user answers. */
   question: Question | undefined;
   /** The user closed the question; Settings offers it again. */

@@ -33,8 +33,10 @@ class Syncer {
   }
 
   async attempt(choice?: Choice): Promise<Attempt> {
-    this.show({ running: true });
     try {
+      await this.recount();
+      const { firstPullEnded, question: open } = useSync.getState();
+      if (!firstPullEnded && !open) this.show({ running: true });
       const outcome = await this.engine.run(choice);
       const question = typeof outcome === 'string' ? undefined : outcome;
       // A run with no answer would put the first question back over the second.
@@ -86,7 +88,6 @@ function followAccount(): void {
   syncer?.schedule.stop();
   useSync.setState(NOT_SYNCING);
   syncer = signInId && cloud ? new Syncer(signInId, cloud) : undefined;
-  void syncer?.recount();
   syncer?.schedule.start(inForeground());
 }
 
@@ -113,8 +114,10 @@ export function startSync(): void {
 
 /** "Sync now": it also offers refused records to the server again. */
 export function syncNow(): void {
-  syncer?.engine.retryRefused();
-  syncer?.schedule.now();
+  if (!syncer) return;
+  useSync.setState({ running: true });
+  syncer.engine.retryRefused();
+  syncer.schedule.now();
 }
 
 /** Answers the open question. A failure shows in the status, and the question then stays open. */

@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
+// Left on, the library polls a Google address on phones and the page's own on the web.
+NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: false });
+
 /** Reports whether the device has a network. It is a hint: only a request can tell for sure. */
 export function watchNetwork(listener: (online: boolean) => void): () => void {
-  // Left on, the library polls a Google address on phones and the page's own on the web.
-  NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: false });
   return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 }

@@ -1,1 +1,66 @@
-export const sync = {};
+export const sync = {
+  now: 'Sync now',
+  last: 'Last sync: {{time}}',
+  never: 'Not synced yet.',
+  waiting_one: '{{count, number}} change is waiting.',
+  waiting_other: '{{count, number}} changes are waiting.',
+  firstPull: 'Getting your ledger from the cloud…',
+  receiving: 'Receiving records: {{done, number}} so far',
+  sending: 'Sending records: {{done, number}} of {{total, number}}',
+  notArrived: 'Your cloud ledger has not reached this device yet.',
+  offlineFailure: 'You are offline. Sync will go on when you reconnect.',
+  insecureFailure: 'Could not reach the server securely. The app will try again.',
+  timeoutFailure: 'The server took too long. The app will try again.',
+  fullFailure:
+    'Your cloud copy is full, so new entries stay on this device. Delete some to make room.',
+  storageFailure: 'Sync could not save to this device. Free some space and try again.',
+  otherFailure: 'The server could not sync. The app will try again.',
+  settingsKind: 'Settings',
+  periodKind: 'Period',
+  transactionKind: 'Transaction',
+  personKind: 'Person',
+  pledgeKind: 'Pledge',
+  paymentKind: 'Payment',
+  reminderKind: 'Reminder',
+  record: '{{kind}} ({{details}})',
+  lostNamed: 'A change made on another device replaced yours: {{name}}.',
+  lost_one: 'Changes made on another device replaced {{count, number}} of yours.',
+  lost_other: 'Changes made on another device replaced {{count, number}} of yours.',
+  refused_one:
+    'The server refused {{count, number}} record. It stays on this device; edit it to send it again.',
+  refused_other:
+    'The server refused {{count, number}} records. They stay on this device; edit them to send them again.',
+  refusedNotice: 'Not everything could be synced. Settings says why.',
+  choose: 'Choose how to sync',
+  paused: 'Nothing is synced until you choose.',
+  chooseBody:
+    'This device already has a ledger. Merging keeps the entries of both. Replacing keeps only the cloud’s.',
+  otherOwner:
+    'The ledger on this device came from another account. Merging copies it into the account that is signed in now.',
+  onDevice: 'On this device',
+  inCloud: 'In the cloud',
+  noEntries: 'No entries',
+  merge: 'Merge with cloud',
+  replace: 'Replace local with cloud',
+  replaceTitle: 'Replace this device’s ledger?',
+  replaceBody:
+    'This device will hold exactly what is in the cloud. The cloud copy does not change.',
+  replaceLoses_one: '{{count, number}} change is only on this device. Replacing removes it.',
+  replaceLoses_other: '{{count, number}} changes are only on this device. Replacing removes them.',
+  termsTitle: 'Which currency and periods?',
+  termsBody:
+    'They differ between this device and the cloud. Every entry is kept either way, and no amount is converted. Your choice applies to all your devices.',
+  useCloud: 'Use the cloud’s',
+  useDevice: 'Use this device’s',
+  signOut: 'Sign out',
+  signOutBody:
+    'Your cloud copy stays as it is. You can keep the ledger on this device too, or clear it.',
+  keep: 'Keep the local copy',
+  clear: 'Clear the local copy',
+  clearAnyway: 'Clear it anyway',
+  clearLoses_one: '{{count, number}} change has not reached the cloud. Clearing loses it for good.',
+  clearLoses_other:
+    '{{count, number}} changes have not reached the cloud. Clearing loses them for good.',
+  clearUnsynced:
+    'This device has not finished its first sync. Clearing loses for good whatever is only here.',
+};

@@ -1,3 +1,5 @@
+import { startSync } from '@/state/sync';
+import { SyncOverlay } from '@/views/sync/sync-overlay';
 import { type Feature } from './feature';
 
-export const sync: Feature = {};
+export const sync: Feature = { start: startSync, Overlay: SyncOverlay };

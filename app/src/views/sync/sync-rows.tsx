@@ -1,3 +1,99 @@
-export function SyncRows(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divided } from '@/components/core/card';
+import { Banner } from '@/components/ui/banner';
+import { SettingRow } from '@/components/ui/setting-row';
+import { space } from '@/constants/theme';
+import { refusalText } from '@/helpers/i18n/faults';
+import { useFormat } from '@/hooks/use-format';
+import { useAccount } from '@/state/account';
+import { postponeQuestion, syncNow, useLastSync, useSync } from '@/state/sync';
+import { SignOutSheet } from './sign-out-sheet';
+import { failureText, lostText, progressText, recordName } from './sync-words';
+
+const REFUSALS_SHOWN = 5;
+
+function useStatusLine(): string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { progress, failure, firstPullEnded, unsent, refused } = useSync();
+  const signInId = useAccount((account) => account.signInId);
+  const syncedAt = useLastSync((last) => (last.signInId === signInId ? last.at : undefined));
+  if (progress || (!firstPullEnded && !failure)) return progressText(t, progress);
+  const waiting = unsent - refused.length;
+  const sentences = [
+    failure && failureText(t, failure),
+    firstPullEnded && waiting > 0 && t('sync.waiting', { count: waiting }),
+    syncedAt === undefined ? t('sync.never') : t('sync.last', { time: format.instant(syncedAt) }),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
+
+/** The rows that the account group of Settings has while the user is signed in. */
+export function SyncRows(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { question, running, refused, lost } = useSync();
+  const status = useStatusLine();
+  const [signingOut, setSigningOut] = useState(false);
+  const lostLine = lostText(t, format, lost);
+  const refusals = refused.slice(0, REFUSALS_SHOWN).map(({ record, code }) => {
+    return `${recordName(t, format, record)}: ${refusalText(code)}`;
+  });
+
+  return (
+    <>
+      <Divided>
+        <View>
+          {question ? (
+            <SettingRow
+              icon="git-merge"
+              title={t('sync.choose')}
+              detail={t('sync.paused')}
+              onPress={() => postponeQuestion(false)}
+              testID="choose-sync"
+            />
+          ) : (
+            <SettingRow
+              icon="sync"
+              title={t('sync.now')}
+              detail={status}
+              busy={running}
+              onPress={syncNow}
+              testID="sync-now"
+            />
+          )}
+          {refused.length > 0 && (
+            <View style={styles.remark}>
+              <Banner
+                tone="warning"
+                text={[t('sync.refused', { count: refused.length }), ...refusals].join('\n')}
+                testID="sync-refused"
+              />
+            </View>
+          )}
+          {lostLine && (
+            <View style={styles.remark}>
+              <Banner text={lostLine} testID="sync-lost" />
+            </View>
+          )}
+        </View>
+        <SettingRow
+          icon="log-out"
+          title={t('sync.signOut')}
+          onPress={() => {
+            syncNow();
+            setSigningOut(true);
+          }}
+          testID="sign-out"
+        />
+      </Divided>
+      {signingOut && <SignOutSheet onClose={() => setSigningOut(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  remark: { paddingHorizontal: space.gutter, paddingBottom: space.m },
+});

@@ -1,0 +1,38 @@
+import { type LedgerRecord } from '@tithe/ledger/records';
+import { type TFunction } from 'i18next';
+import { type Progress } from '@/helpers/sync/engine';
+import { type Format } from '@/hooks/use-format';
+import { type SyncFailure } from '@/state/sync-status';
+
+const OWN_SENTENCE = ['offline', 'insecure', 'timeout', 'storage'] as const;
+
+export function failureText(t: TFunction, failure: SyncFailure): string {
+  if (failure === 'account_full') return t('sync.fullFailure');
+  return t(`sync.${OWN_SENTENCE.find((code) => code === failure) ?? 'other'}Failure`);
+}
+
+export function progressText(t: TFunction, progress: Progress | undefined): string {
+  return progress ? t(`sync.${progress.step}`, { ...progress }) : t('sync.firstPull');
+}
+
+/** Enough for the user to find the record. */
+export function recordName(t: TFunction, format: Format, record: LedgerRecord): string {
+  const kind = t(`sync.${record.kind}Kind`);
+  if (record.deleted || record.kind === 'settings') return kind;
+  const details = [
+    record.kind === 'person' && record.name,
+    record.kind === 'reminder' && record.title,
+    record.kind === 'period' && format.day(record.start),
+    'amountMinor' in record && format.money(record.amountMinor),
+    'date' in record && format.day(record.date),
+  ];
+  return t('sync.record', { kind, details: details.filter(Boolean).join(', ') });
+}
+
+export function lostText(t: TFunction, format: Format, lost: LedgerRecord[]): string | undefined {
+  const [first] = lost;
+  if (!first) return undefined;
+  return lost.length > 1
+    ? t('sync.lost', { count: lost.length })
+    : t('sync.lostNamed', { name: recordName(t, format, first) });
+}
