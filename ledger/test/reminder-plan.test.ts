@@ -204,7 +204,10 @@ describe('the limit', () => {
         ]);
         const plan = (some) => planAlerts(at('2027-09-24T10:00', some, { quiet }));
         const alone = new Map(records.flatMap((one) => plan([one])).map(({ id, at }) => [id, at]));
-        const expected = [...alone].sort(([a, x], [b, y]) => x - y || (a < b ? -1 : 1));
+        const keyOf = (id) => id.split('@')[0];
+        const expected = [...alone].sort(
+          ([a, x], [b, y]) => x - y || (keyOf(a) < keyOf(b) ? -1 : 1),
+        );
         expect(plan(records).map(({ id, at }) => [id, at])).toEqual(expected.slice(0, MAX_ALERTS));
       }),
       { seed: 11, numRuns: 40 },
@@ -233,6 +236,12 @@ describe('"Remind me tomorrow"', () => {
     expect(times(at('2027-01-06T16:00', [...records, payment('a', 5000)], { journal }))).toEqual(
       [],
     );
+  });
+
+  test('works on an alert that has lain in the tray for weeks', () => {
+    const input = at('2027-02-10T15:00', [pledge('a', '2027-01-06')]);
+    const { snoozes } = snooze(input, 'due:2027-01-06');
+    expect(times({ ...input, journal: { scheduled: {}, snoozes } })).toEqual(['2027-02-11T09:00']);
   });
 
   test.each([

@@ -46,8 +46,8 @@ export interface Alert {
   at: number;
   /** The same moment as a local date and time. */
   localTime: string;
-  /** A quiet span has moved it. */
-  moved: boolean;
+  /** The local time first asked for, if a quiet span has moved it. */
+  movedFrom: string | undefined;
   /** More would follow, but the system has no room for them until the app is opened. */
   last: boolean;
 }

@@ -11,19 +11,9 @@ const SNOOZED = '+';
 
 /** One time that a subject asks for, before quiet spans and the journal have their say. */
 export interface Firing {
-  id: string;
   subject: Subject;
   wall: WallTime;
   snoozed: boolean;
-}
-
-function firing(subject: Subject, wall: WallTime, snoozed = false): Firing {
-  return {
-    id: `${subject.key}@${printWall(wall)}${snoozed ? SNOOZED : ''}`,
-    subject,
-    wall,
-    snoozed,
-  };
 }
 
 export const firstTimeOf = ({ reminder, day }: Subject): WallTime =>
@@ -34,16 +24,16 @@ export const isDaily = (subject: Subject): boolean => subject.reminder?.repeat =
 /** A subject's own firings from a given time on, in order. */
 export function* firingsOf(subject: Subject, from: WallTime): Generator<Firing, void> {
   if (subject.reminder) {
-    for (const wall of occurrences(subject.reminder, from)) yield firing(subject, wall);
+    for (const wall of occurrences(subject.reminder, from)) yield { subject, wall, snoozed: false };
   } else {
     const wall = firstTimeOf(subject);
-    if (wall >= from) yield firing(subject, wall);
+    if (wall >= from) yield { subject, wall, snoozed: false };
   }
 }
 
 export function snoozeOf(subject: Subject, { journal }: PlanInput): Firing | undefined {
   const until = journal.snoozes[subject.key];
-  return until === undefined ? undefined : firing(subject, parseWall(until), true);
+  return until === undefined ? undefined : { subject, wall: parseWall(until), snoozed: true };
 }
 
 const eveOf = (span: QuietSpan): WallTime => startOfDay(span.start) + MORNING;
@@ -55,23 +45,27 @@ function stampOf({ reminder, pledges }: Subject, stamp: 'createdAt' | 'updatedAt
   return records.reduce((oldest, record) => Math.min(oldest, record[stamp] ?? 0), Infinity);
 }
 
+type Entry = Omit<Firing, 'subject'> & { at: number };
+
 /** Decides when each firing is, or was, shown. */
 export class Timing {
-  /** The times first asked for by each subject's delivered firings. */
-  private readonly delivered = new Map<string, WallTime[]>();
+  /** The journal by subject, so that a firing is looked up without spelling out its id. */
+  private readonly entries = new Map<string, Entry[]>();
 
   constructor(private readonly input: PlanInput) {
     for (const [id, at] of Object.entries(input.journal.scheduled)) {
-      if (at > input.now || id.endsWith(SNOOZED)) continue;
-      const [key = '', localTime = ''] = id.split('@');
-      this.delivered.set(key, [...(this.delivered.get(key) ?? []), parseWall(localTime)]);
+      const [key = '', time = ''] = id.split('@');
+      const entry = { wall: parseWall(time.slice(0, 16)), snoozed: time.endsWith(SNOOZED), at };
+      const entries = this.entries.get(key);
+      if (entries) entries.push(entry);
+      else this.entries.set(key, [entry]);
     }
   }
 
   /** The instant at which a firing is still to be shown. */
   ahead(firing: Firing): number | undefined {
-    const { now, zone, journal } = this.input;
-    const scheduled = journal.scheduled[firing.id];
+    const { now, zone } = this.input;
+    const scheduled = this.scheduledAt(firing);
     if (scheduled !== undefined && scheduled <= now) return undefined;
 
     const span = this.spanAt(firing.wall);
@@ -90,8 +84,8 @@ export class Timing {
 
   /** The instant at which a firing fell due, whether or not the system showed it. */
   behind(firing: Firing): number | undefined {
-    const { now, zone, journal } = this.input;
-    const scheduled = journal.scheduled[firing.id];
+    const { now, zone } = this.input;
+    const scheduled = this.scheduledAt(firing);
     if (scheduled !== undefined) return scheduled <= now ? scheduled : undefined;
 
     const span = this.spanAt(firing.wall);
@@ -100,9 +94,16 @@ export class Timing {
     return at <= now && at > stampOf(firing.subject, 'updatedAt') ? at : undefined;
   }
 
-  alert({ id, subject, wall }: Firing, at: number): Alert {
+  alert({ subject, wall, snoozed }: Firing, at: number): Alert {
+    const id = `${subject.key}@${printWall(wall)}${snoozed ? SNOOZED : ''}`;
     const localTime = printWall(this.input.zone.wallAt(at));
-    return { id, subject, at, localTime, moved: this.spanAt(wall) !== undefined, last: false };
+    const movedFrom = this.spanAt(wall) && printWall(wall);
+    return { id, subject, at, localTime, movedFrom, last: false };
+  }
+
+  private scheduledAt({ subject, wall, snoozed }: Firing): number | undefined {
+    const entries = this.entries.get(subject.key);
+    return entries?.find((entry) => entry.wall === wall && entry.snoozed === snoozed)?.at;
   }
 
   private spanAt(wall: WallTime): QuietSpan | undefined {
@@ -112,8 +113,10 @@ export class Timing {
   /** A span gives a subject one alert, even if its time was edited after that alert came. */
   private skips({ subject, snoozed }: Firing, { start, end }: QuietSpan): boolean {
     if (isDaily(subject)) return true;
-    const delivered = snoozed ? undefined : this.delivered.get(subject.key);
-    return delivered?.some((wall) => wall >= start && wall < end) ?? false;
+    const entries = snoozed ? undefined : this.entries.get(subject.key);
+    const cameInSpan = (entry: Entry): boolean =>
+      !entry.snoozed && entry.at <= this.input.now && entry.wall >= start && entry.wall < end;
+    return entries?.some(cameInSpan) ?? false;
   }
 
   /** A journey east has put a waiting alert's time in the past: it comes as soon as it may. */

@@ -36,7 +36,7 @@ export function snooze(
   subjectKey: string,
 ): { snoozes: AlertJournal['snoozes']; next: Alert | undefined } {
   const unchanged = input.journal.snoozes;
-  const subject = allSubjects(input).find(({ key }) => key === subjectKey);
+  const subject = allSubjects(input, 0).find(({ key }) => key === subjectKey);
   if (!subject) return { snoozes: unchanged, next: undefined };
 
   const usual = nextAlertOf(input, subject);

@@ -1,7 +1,7 @@
 import { compareText } from '../dates';
 import { MAX_ALERTS, type Alert, type PlanInput, type Subject } from './alerts';
 import { firingsOf, FURTHEST_MOVE, isDaily, snoozeOf, Timing, type Firing } from './firings';
-import { allSubjects, dueSubjects, reminderSubjects } from './subjects';
+import { allSubjects } from './subjects';
 import { DAY } from './wall-clock';
 
 interface Timed {
@@ -10,7 +10,7 @@ interface Timed {
 }
 
 const inOrder = (a: Timed, b: Timed): number =>
-  a.at - b.at || compareText(a.firing.id, b.firing.id);
+  a.at - b.at || compareText(a.firing.subject.key, b.firing.subject.key);
 
 /** The nearest alerts of some subjects, and one more if there is one. */
 function nearest(input: PlanInput, timing: Timing, subjects: Subject[], count: number): Timed[] {
@@ -48,8 +48,7 @@ function nearest(input: PlanInput, timing: Timing, subjects: Subject[], count: n
  */
 export function planAlerts(input: PlanInput): Alert[] {
   const timing = new Timing(input);
-  // Due days come in order, so they set an early cut-off for the reminders.
-  const subjects = dueSubjects(input).concat(reminderSubjects(input));
+  const subjects = allSubjects(input, input.now - FURTHEST_MOVE - DAY);
   const kept = nearest(input, timing, subjects, MAX_ALERTS);
   return kept.slice(0, MAX_ALERTS).map(({ firing, at }, index) => ({
     ...timing.alert(firing, at),
@@ -73,7 +72,7 @@ export function fellDueSince(input: PlanInput, since: number): Alert[] {
   const wallNow = input.zone.wallAt(input.now);
   const wallSince = input.zone.wallAt(since);
   const found: Timed[] = [];
-  for (const subject of allSubjects(input)) {
+  for (const subject of allSubjects(input, since - FURTHEST_MOVE - DAY)) {
     const repeats = subject.reminder !== undefined && subject.reminder.repeat !== 'none';
     const from = Math.max(wallSince, repeats ? wallNow - 31 * DAY : -Infinity) - FURTHEST_MOVE;
     const firings = [snoozeOf(subject, input) ?? []].flat();

@@ -1,6 +1,8 @@
-import { compareText } from '../dates';
 import { type Pledge, type Reminder } from '../records';
 import { type PlanInput, type Subject } from './alerts';
+import { printWall, type WallTime } from './wall-clock';
+
+const DUE = 'due:';
 
 type Pledges = Pick<PlanInput['ledger'], 'pledges' | 'paid'>;
 
@@ -18,30 +20,34 @@ export function silenceOf(
   return isOwed(pledge, ledger) ? undefined : 'pledgePaid';
 }
 
-export function reminderSubjects({ ledger }: PlanInput): Subject[] {
-  const subjects: Subject[] = [];
-  for (const reminder of ledger.reminders.values()) {
-    if (!reminder.enabled || silenceOf(reminder, ledger)) continue;
-    const pledge = ledger.pledges.get(reminder.pledgeId ?? '');
-    subjects.push({ key: `reminder:${reminder.id}`, reminder, pledges: pledge ? [pledge] : [] });
-  }
-  return subjects;
+/** Absent for a reminder that is off or silenced. */
+export function subjectOf(reminder: Reminder, ledger: Pledges): Subject | undefined {
+  if (!reminder.enabled || silenceOf(reminder, ledger)) return undefined;
+  const pledge = ledger.pledges.get(reminder.pledgeId ?? '');
+  return { key: `reminder:${reminder.id}`, reminder, pledges: pledge ? [pledge] : [] };
 }
 
-/** One for each day that has money due, in order of days. */
-export function dueSubjects({ ledger, preferences }: PlanInput): Subject[] {
-  if (!preferences.dueAlerts) return [];
+/** One for each day that has money due. Of the days before `from`, only snoozed ones. */
+function dueSubjects({ ledger, journal }: PlanInput, from: WallTime): Subject[] {
+  const firstDay = printWall(from).slice(0, 10);
+  const snoozed = new Set(Object.keys(journal.snoozes).map((key) => key.slice(DUE.length)));
   const byDay = new Map<string, Pledge[]>();
-  for (const pledge of ledger.pledges.values()) {
-    if (pledge.dueDate === undefined || !isOwed(pledge, ledger)) continue;
-    const pledges = byDay.get(pledge.dueDate);
+  ledger.pledges.forEach((pledge) => {
+    const day = pledge.dueDate;
+    if (day === undefined || (day < firstDay && !snoozed.has(day))) return;
+    if (!isOwed(pledge, ledger)) return;
+    const pledges = byDay.get(day);
     if (pledges) pledges.push(pledge);
-    else byDay.set(pledge.dueDate, [pledge]);
-  }
-  return Array.from(byDay, ([day, pledges]) => ({ key: `due:${day}`, day, pledges })).sort((a, b) =>
-    compareText(a.day, b.day),
-  );
+    else byDay.set(day, [pledge]);
+  });
+  return [...byDay.keys()]
+    .sort()
+    .map((day) => ({ key: DUE + day, day, pledges: byDay.get(day) ?? [] }));
 }
 
-export const allSubjects = (input: PlanInput): Subject[] =>
-  reminderSubjects(input).concat(dueSubjects(input));
+/** Whatever may have an alert from a given time on. Due days come first, in order. */
+export function allSubjects(input: PlanInput, from: WallTime): Subject[] {
+  const { ledger, preferences } = input;
+  const reminders = [...ledger.reminders.values()].flatMap((one) => subjectOf(one, ledger) ?? []);
+  return preferences.dueAlerts ? dueSubjects(input, from).concat(reminders) : reminders;
+}

@@ -13,7 +13,7 @@ export interface Reconciling {
   /** What there is to plan from at this moment. */
   read(): PlanInput;
   word(alert: Alert): Notice;
-  record(scheduled: AlertJournal): Promise<void>;
+  record(journal: AlertJournal): Promise<void>;
 }
 
 const sameWords = (a: Notice, b: Notice): boolean => a.title === b.title && a.body === b.body;
@@ -57,11 +57,15 @@ export async function reconcile(job: Reconciling): Promise<number> {
   for (const { id } of wanted) kept.add(id);
 
   let failures = 0;
-  const attempt = (call: Promise<void>): Promise<boolean> =>
-    call.then(
-      () => true,
-      () => !++failures,
-    );
+  async function attempt(call: Promise<void>): Promise<boolean> {
+    try {
+      await call;
+      return true;
+    } catch {
+      failures++;
+      return false;
+    }
+  }
 
   let recorded = stored;
   async function record(waiting: Notice[]): Promise<void> {
@@ -81,10 +85,9 @@ export async function reconcile(job: Reconciling): Promise<number> {
   const waiting: Notice[] = [];
   for (const notice of wanted) {
     const old = heldById.get(notice.id);
-    if (old && old.at <= job.now() + IN_FLIGHT_MS) waiting.push(old);
-    else if (old && isCurrent(old, notice)) waiting.push(old);
+    if (old && (isCurrent(old, notice) || old.at <= job.now() + IN_FLIGHT_MS)) waiting.push(old);
     else if (await attempt(notifier.schedule(notice))) waiting.push(notice);
-    else if (old) await notifier.cancel(old.id).catch(() => undefined);
+    else if (old) await attempt(notifier.cancel(old.id));
   }
   await record(waiting);
   return failures;
