@@ -1,4 +1,87 @@
 import type { reminders as english } from '../en/reminders';
 import { type French } from '../translation';
 
-export const reminders: French<typeof english> = {};
+export const reminders: French<typeof english> = {
+  one: 'Rappel',
+  new: 'Nouveau rappel',
+  add: 'Ajouter un rappel',
+  yours: 'Vos rappels',
+  comingUp: 'À venir',
+  fellDue: 'Depuis votre dernière visite',
+  showMore: 'Afficher plus',
+  empty: 'Pas encore de rappel',
+  emptyBody: 'Créez-en un pour le jour de paie, ou pour une promesse à ne pas oublier.',
+  noneSchedule: '{{date}}, {{time}}',
+  dailySchedule: 'Chaque jour, {{time}}',
+  weeklySchedule: 'Chaque {{weekday}}, {{time}}',
+  monthlySchedule: 'Le {{day}} de chaque mois, {{time}}',
+  passedNote: 'Passé',
+  pledgePaidNote: 'Promesse versée',
+  pledgeDeletedNote: 'Promesse supprimée',
+
+  titleField: 'Titre',
+  titleExample: 'Prélever la dîme',
+  suggestedTitle: 'Une promesse à verser',
+  time: 'Heure',
+  repeat: 'Répéter',
+  noneRepeat: 'Jamais',
+  dailyRepeat: 'Chaque jour',
+  weeklyRepeat: 'Chaque semaine',
+  monthlyRepeat: 'Chaque mois',
+  shortMonths: 'Les mois plus courts, il arrive le dernier jour.',
+  linkHint: 'Un rappel lié ouvre sa promesse et s’arrête dès qu’elle est versée.',
+  movedHint: 'Ce moment tombe pendant le silence du chabbat ou d’une fête : l’alerte est déplacée.',
+  nextAlert: 'Prochaine alerte',
+  noAlert: 'Aucune',
+  deleteTitle: 'Supprimer ce rappel ?',
+  deleteBody: 'Pour le suspendre, utilisez plutôt son interrupteur dans la liste.',
+  titleEmpty: 'Saisissez un titre.',
+  titleTooLong: 'Un titre compte au plus {{nameLength}} caractères.',
+  timeInvalid: 'Saisissez une heure.',
+  timePassed: 'Ce moment est passé. Choisissez plus tard, ou une répétition.',
+
+  onThisDevice: 'Sur cet appareil',
+  dueAlerts: 'Alertes d’échéance',
+  dueAlertsHint: 'À 9 h, le jour de l’échéance d’une promesse',
+  details: 'Noms et montants dans les alertes',
+  detailsHint: 'Quiconque voit votre écran pourrait les lire',
+  quiet: 'Silence le chabbat et les fêtes',
+  quietHint:
+    'Dès midi la veille. Les rappels quotidiens sautent ces jours ; les autres alertes arrivent la veille à 9 h.',
+  offQuiet: 'Non',
+  israelQuiet: 'En Israël',
+  elsewhereQuiet: 'Ailleurs',
+  exact: 'Alertes à l’heure exacte',
+  exactHint:
+    'Autorisez « Alarmes et rappels » pour cette appli, sinon Android peut avoir une heure de retard',
+  sendTest: 'Envoyer une notification d’essai',
+  testTitle: 'Notification d’essai',
+  testBody: 'Vos rappels ressembleront à ceci.',
+  testSent: 'C’est parti',
+  testBlocked: 'Non envoyée : les notifications de cette appli sont désactivées.',
+
+  blocked:
+    'Les notifications sont désactivées. Vos rappels sont enregistrés, mais aucune alerte n’arrivera.',
+  blockedInBrowser:
+    'Ce navigateur bloque nos notifications. Vos rappels sont enregistrés ; pour les recevoir, autorisez les notifications dans les paramètres du site, près de la barre d’adresse.',
+  onlyWhileOpen:
+    'Dans un navigateur, les alertes n’arrivent que si l’appli est ouverte dans un onglet.',
+  allow: 'Autoriser les notifications',
+  openSettings: 'Ouvrir les réglages',
+  settingsFailed: 'Ouverture impossible. Cherchez cette appli dans les réglages de l’appareil.',
+  failed:
+    'L’appareil n’a pas accepté toutes les alertes. Vos rappels sont enregistrés et l’appli réessaiera.',
+  retry: 'Réessayer',
+
+  pledgesDue_one: 'Une promesse arrive à échéance',
+  pledgesDue_other: '{{count, number}} promesses arrivent à échéance',
+  pledgeLine: '{{name}} · {{amount}}',
+  andOthers: 'et {{others, number}} de plus',
+  movedFrom: 'Initialement : {{when}}',
+  openToContinue: 'Ouvrez l’appli pour recevoir les prochaines alertes.',
+  snooze: 'Me le rappeler demain',
+  nextAt: 'Prochaine alerte : {{when}}',
+  nothingToRemind: 'Il n’y a plus rien à vous rappeler.',
+  pledgeGone: 'Cette promesse a été supprimée.',
+  noneDue: 'Plus aucune promesse n’est prévue ce jour-là',
+};
