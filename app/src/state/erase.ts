@@ -5,12 +5,13 @@ import { eraseStorage } from '@/helpers/storage/recovery';
 import { SIGNED_OUT, storedAccount, useAccount, type Receipt } from './account-store';
 import { reloadDeviceStates } from './device-state';
 import { loadLedger } from './ledger';
-import { revokeSpentTokens } from './session';
+import { usePreferences } from './preferences';
+import { forgetAllTokens, revokeSpentTokens } from './session';
 
 export { onErase } from '@/helpers/deletion/erase-tasks';
 
 /** The note that an erase is under way, tokens still to be revoked, and the device's language. */
-const SPARED = [useAccount.key, TOKENS_KEY, 'device:preferences'];
+const SPARED = [useAccount.key, TOKENS_KEY, usePreferences.key];
 
 async function wipeStorage(): Promise<void> {
   const keys = await deviceStorage.keys();
@@ -25,16 +26,19 @@ async function wipeStorage(): Promise<void> {
 /** Completes an erase that has begun, if there is one. Every step can be repeated. */
 export function finishErase(): Promise<void> {
   return deviceStorage.exclusive('erase', async () => {
-    if (!(await storedAccount()).erasing) return;
+    const { erasing, receipt } = await storedAccount();
+    if (!erasing) return;
+    // After a deletion no token is worth keeping; after a sign-out it waits to be revoked.
+    if (receipt) await forgetAllTokens();
     await runEraseTasks();
     await wipeStorage();
     const complete = await runEraseTasks();
     // Takes what was written from memory while the first pass ran.
     await wipeStorage();
-    await useAccount.update(({ receipt }) => ({
+    await useAccount.update({
       erasing: undefined,
       receipt: receipt && { ...receipt, incomplete: !complete },
-    }));
+    });
     void revokeSpentTokens();
   });
 }

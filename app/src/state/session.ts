@@ -11,7 +11,11 @@ import { SIGNED_OUT, storedAccount, useAccount } from './account-store';
 const withTokens = <T>(work: () => Promise<T>): Promise<T> =>
   deviceStorage.exclusive(TOKENS_KEY, work);
 
-export function forgetToken(signInId: string): Promise<void> {
+export function forgetAllTokens(): Promise<void> {
+  return withTokens(() => writeTokens([]));
+}
+
+function forgetToken(signInId: string): Promise<void> {
   return withTokens(async () =>
     writeTokens((await readTokens()).filter((held) => held.signInId !== signInId)),
   );
@@ -82,6 +86,7 @@ function guardedCloud(userId: string, signInId: string, signal: AbortSignal): Cl
       await checkCurrent();
       return answer;
     } catch (error) {
+      await checkCurrent();
       if (hasCode(error, 'unauthorized', 'account_deleted')) await noteRefusal(signInId, error);
       throw error;
     }

@@ -11,7 +11,7 @@ import { PopupBlocked } from '@/helpers/sign-in/browser-contract';
 import { deviceState } from './device-state';
 import { adoptSession } from './session';
 
-export type SignInFailure = ApiErrorCode | 'popup_blocked' | 'other_account';
+type SignInFailure = ApiErrorCode | 'popup_blocked' | 'other_account';
 
 interface Purpose {
   /** Any other user is refused, and the account stays as it was. */
@@ -55,11 +55,17 @@ async function claimAttempt(link: string): Promise<Attempt | undefined> {
 }
 
 /** Gives up a session that the device never stored. */
-export async function dropSession(session: Session): Promise<void> {
+async function dropSession(session: Session): Promise<void> {
   // If the server cannot be told, the token is still known to nobody.
   await cloudOf(appClient, session)
     .signOut()
     .catch(() => undefined);
+}
+
+export function endVisit(): void {
+  const { visitor } = useSignIn.getState();
+  useSignIn.setState({ visitor: undefined });
+  if (visitor) void dropSession(visitor);
 }
 
 async function finish(link: string): Promise<void> {

@@ -1,13 +1,13 @@
 import { type Session, type SignInStart, type TicketTrade } from '@tithe/ledger/protocol';
-import { answerWith, noAnswer, type ApiClient } from './client';
+import { answerWith, type ApiClient } from './client';
 
 /** Where the system browser goes to begin a sign-in. */
 export function signInAddress(client: ApiClient, start: SignInStart): string {
   return client.addressOf('/auth/google/start', { ...start });
 }
 
-export function reachServer(client: ApiClient): Promise<void> {
-  return client.call({ method: 'GET', path: '/health', read: noAnswer });
+export async function reachServer(client: ApiClient): Promise<void> {
+  await client.call({ method: 'GET', path: '/health', read: (answer) => answer.text() });
 }
 
 /** Trades the browser's ticket for Google's ID token, and that for a session. */

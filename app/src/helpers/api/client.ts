@@ -62,8 +62,9 @@ export function answerWith<T>(fields: Partial<Record<keyof T, FieldType>>): Call
   };
 }
 
-export async function noAnswer(answer: Response): Promise<void> {
-  await answer.text();
+/** The server confirms with 204. Any other success came from something that stands in its place. */
+export async function noContent(answer: Response): Promise<void> {
+  if (answer.status !== 204) throw new ApiError('server_error');
 }
 
 async function refusalOf(answer: Response): Promise<ApiError> {

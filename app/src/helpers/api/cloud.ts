@@ -4,7 +4,7 @@ import {
   type PushAnswer,
   type SyncServer,
 } from '@tithe/ledger/protocol';
-import { answerWith, noAnswer, type ApiClient, type Call } from './client';
+import { answerWith, noContent, type ApiClient, type Call } from './client';
 
 const SYNC_LIMIT_MS = 90_000;
 const BACKUP_LIMIT_MS = 300_000;
@@ -60,8 +60,8 @@ export function cloudThrough(send: ApiClient['call'], userId: string): Cloud {
         timeLimitMs: BACKUP_LIMIT_MS,
         read: async (answer) => new Uint8Array(await answer.arrayBuffer()),
       }),
-    signOut: () => send({ method: 'POST', path: '/auth/sign-out', read: noAnswer }),
-    deleteAccount: () => send({ method: 'DELETE', path: '/me', read: noAnswer }),
+    signOut: () => send({ method: 'POST', path: '/auth/sign-out', read: noContent }),
+    deleteAccount: () => send({ method: 'DELETE', path: '/me', read: noContent }),
   };
 }
 

@@ -17,9 +17,13 @@ let awaitedState: string | null | undefined;
 
 /** In the popup: gives the link to the tab that waits for it, or else goes on as the app. */
 function handOver(link: string, finishHere: (link: string) => void): void {
-  const timer = setTimeout(() => finishHere(link), HANDOVER_MS);
+  let waiting = true;
+  const timer = setTimeout(() => {
+    waiting = false;
+    finishHere(link);
+  }, HANDOVER_MS);
   hear((message) => {
-    if (!('taken' in message) || message.taken !== link) return;
+    if (!waiting || !('taken' in message) || message.taken !== link) return;
     clearTimeout(timer);
     window.close();
   });

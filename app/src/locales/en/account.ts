@@ -1,1 +1,124 @@
-export const account = {};
+export const account = {
+  title: 'Account',
+  googleAccount: 'Google account',
+  signIn: 'Sign in with Google',
+  signInAgain: 'Sign in again',
+  signInHint: 'Keep your ledger in the cloud and on all your devices.',
+  notSetUp: 'Google sign-in is not set up',
+  erasing: 'Erasing your data…',
+  eraseFailed:
+    'This device’s storage refused to erase the rest of your data. Free some space and try again.',
+
+  signedInStatus: 'Signed in',
+  expiredStatus: 'Sign-in expired',
+  deletedStatus: 'Account deleted. Keep or erase this device’s copy.',
+
+  expiredTitle: 'Your sign-in has expired',
+  expiredBody:
+    'Your ledger is safe on this device, and you can go on using it. Sign in again to resume syncing.',
+  expiredHint: 'Your changes wait on this device until then.',
+
+  deletedTitle: 'Your account was deleted',
+  deletedBody:
+    'The account, its cloud copy and its backups are gone. This device no longer syncs, and still holds its own copy of the ledger.',
+  deletedKeep: 'Keep this device’s copy',
+  deletedErase: 'Erase it too',
+
+  unfinishedTitle: 'Still delete your data?',
+  unfinishedBody:
+    'You asked to delete your data, and the server has not confirmed it. Nothing on this device has been erased.',
+  unfinishedResume: 'Go on deleting',
+  unfinishedWithdraw: 'Keep my data',
+
+  deleteForGood: 'Deleting cannot be undone. You can save a copy of your ledger first.',
+  deleteCloudNeedsSignIn:
+    'You are not signed in, so only this device is erased. If you have a cloud copy, sign in to delete it too.',
+  deleteFromDevice: 'Erased from this device',
+  deleteDeviceRest:
+    'Your periods and settings, the previous ledger kept for undoing, all alerts and the app’s temporary files',
+  deleteFromCloud: 'Deleted from the cloud',
+  deleteCloudRecords: 'The whole cloud copy of your ledger',
+  deleteCloudBackups: 'All your backups',
+  deleteCloudAccount: 'Your account with us, its email address and every sign-in',
+  deleteStays: 'What stays',
+  deleteSubscription: 'A subscription goes on until you cancel it in the App Store or Google Play.',
+  deleteOwnCopies:
+    'Copies that you saved elsewhere stay, and so does the ledger in your phone’s own earlier backups.',
+  deleteOtherDevices:
+    'Your other devices stop syncing, and each asks whether to erase its own copy.',
+  deleteWord: 'DELETE',
+  deleteTypeWord: 'To confirm, type {{word}}',
+  deleteWrongWord: 'Nothing was deleted. Type the word {{word}} first.',
+  deleteEverywhere: 'Delete everything',
+  deleteHere: 'Erase this device’s data',
+  deleteSignInFirst:
+    'Your sign-in has expired, and nothing was deleted. Sign in to the same account to go on.',
+  deleteFailed: 'The deletion was not confirmed, so nothing on this device was erased. {{reason}}',
+
+  receiptTitle: 'Your data was deleted',
+  receiptDevice: 'The ledger and settings on this device',
+  receiptCloud: 'Your account, its cloud copy and its backups',
+  receiptAlerts: 'Alerts and temporary files',
+  receiptIncomplete: 'Some alerts or temporary files could not be removed.',
+
+  pageTitle: 'Delete your account',
+  pageIntro:
+    'You can delete your Tithe Tracking account here, without the app. Sign in with its Google account, then confirm. Your ledger is not downloaded.',
+  pageCheck: 'Deleting cannot be undone. Check that the account below is the right one.',
+  pageOther: 'Use another account',
+  pageAction: 'Delete my account',
+  pageDone: 'Your account, its cloud copy and its backups have been deleted.',
+
+  privacyIntro:
+    'Tithe Tracking works without an account. Your ledger reaches our server only if you sign in.',
+  devicePrivacyTitle: 'On your device',
+  devicePrivacyFirst:
+    'Your transactions, people, pledges, payments, reminders and settings stay on the device until you delete them, remove the app or clear the browser’s data.',
+  devicePrivacySecond:
+    'On a phone, the ledger is part of the phone’s own backup to Apple or Google, if you have that on. The key to your sign-in is not.',
+  cloudPrivacyTitle: 'On our server, if you sign in',
+  cloudPrivacyFirst:
+    'We keep your Google account’s identifier, your email address and a copy of your ledger until you delete your account. Of an entry that you delete, the copy keeps only an identifier and a time.',
+  cloudPrivacySecond:
+    'With Premium we also keep your last {{backups}} backups, which may hold entries that you have since deleted. The server’s logs hold no entries and no email addresses.',
+  transitPrivacyTitle: 'On the way',
+  transitPrivacyFirst:
+    'Everything between the app and the server is encrypted. If no secure connection can be made, nothing is sent and the app goes on offline.',
+  transitPrivacySecond:
+    'This is not end-to-end encryption: whoever runs the server can read the cloud copy.',
+  othersPrivacyTitle: 'Other companies',
+  othersPrivacyFirst:
+    'Google learns that you sign in to this app, and nothing about your ledger. No advertiser gets your data.',
+  othersPrivacySecond:
+    'If the app crashes, it may send Sentry a technical report, with no names, notes or amounts.',
+  deletionPrivacyTitle: 'Deleting',
+  deletionPrivacyFirst:
+    '“Delete my data” in Settings erases this device’s data and, if you are signed in, your account, cloud copy and backups at once.',
+  deletionPrivacySecond:
+    'We keep only the account’s random number, so that restoring the server cannot bring it back, and for 90 days a fingerprint of each sign-in, so that your other devices can be told. Backups of the whole server hold your data until they expire.',
+  privacyContact: 'Questions: {{email}}',
+
+  offlineError: 'You are offline. Connect and try again.',
+  timeoutError: 'The server took too long to answer. Try again.',
+  insecureError: 'Could not reach the server securely. Try again later or on another network.',
+  sign_in_endedError: 'Your sign-in has just changed. Check the account and try again.',
+  popup_blockedError:
+    'The browser blocked the sign-in window. Allow pop-ups for this site and try again.',
+  other_accountError:
+    'That is another account. Sign in to the one shown here, or sign out in Settings to erase only this device.',
+  bad_requestError: 'The server did not understand the app. Update the app and try again.',
+  not_foundError: 'The server no longer has this.',
+  too_largeError: 'This is too large for the server to take.',
+  rate_limitedError: 'Too many requests. Wait a while and try again.',
+  unauthorizedError: 'Your sign-in has expired. Sign in again.',
+  account_deletedError: 'This account has been deleted.',
+  account_fullError: 'Your cloud copy is full. New entries stay on this device.',
+  google_not_configuredError:
+    'Google sign-in is not set up here. Everything else works without an account.',
+  sign_in_cancelledError: 'The sign-in was cancelled.',
+  sign_in_failedError: 'The sign-in did not go through. Try again.',
+  cursor_invalidError: 'The server could not tell where the last sync ended. Try again.',
+  epoch_changedError:
+    'The server was restored from a backup. The next sync sends your ledger again.',
+  server_errorError: 'The server has a problem. Try again in a moment.',
+};

@@ -1,0 +1,73 @@
+import { countsOf } from '@tithe/ledger/ledger';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/core/text';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { config } from '@/helpers/config';
+import { countLines, useSaveCopy } from '@/hooks/use-copies';
+import { useLedger } from '@/hooks/use-ledger';
+import { useAccount } from '@/state/account';
+import { deleteMyData } from '@/state/deletion';
+import { signInFor } from '@/state/sign-in';
+import { CloudLosses, DeletionPage, Survivors } from './deletion-page';
+import { Loss, Topic } from './points';
+import { SignInButton } from './sign-in-button';
+import { TypedConfirmation } from './typed-confirmation';
+
+function SignInFirst({ userId }: { userId: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text role="alert" variant="secondary" testID="form-error">
+        {t('account.deleteSignInFirst')}
+      </Text>
+      <SignInButton
+        look="primary"
+        title={t('account.signInAgain')}
+        onPress={() => signInFor({ asUser: userId })}
+      />
+    </>
+  );
+}
+
+export function DeleteData(): ReactElement {
+  const { t } = useTranslation();
+  const { status, userId, email } = useAccount();
+  const counts = countsOf(useLedger());
+  const save = useSaveCopy();
+  const inCloud = status === 'signedIn' || status === 'expired';
+  const footer = (
+    <TypedConfirmation
+      action={t(inCloud ? 'account.deleteEverywhere' : 'account.deleteHere')}
+      onConfirmed={() => deleteMyData({ userId })}
+      obstacle={status === 'expired' && <SignInFirst userId={userId} />}
+    />
+  );
+  return (
+    <DeletionPage title={t('settings.deleteData')} footer={footer}>
+      <Banner tone="warning" text={t('account.deleteForGood')}>
+        <Button
+          small
+          icon="download"
+          title={t('copy.save')}
+          onPress={save.run}
+          busy={save.busy}
+          testID="save-copy-first"
+        />
+      </Banner>
+      {status === 'signedOut' && config.googleSignIn && (
+        <Banner text={t('account.deleteCloudNeedsSignIn')} testID="cloud-needs-sign-in">
+          <SignInButton small look="plain" />
+        </Banner>
+      )}
+      {status === 'deleted' && <Banner text={t('account.deletedBody')} />}
+      <Topic title={t('account.deleteFromDevice')} testID="device-losses">
+        <Loss text={countLines(counts).join(', ')} />
+        <Loss text={t('account.deleteDeviceRest')} />
+      </Topic>
+      {inCloud && <CloudLosses email={email} />}
+      <Survivors otherDevices={inCloud} />
+    </DeletionPage>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/core/text';
+import { Button } from '@/components/ui/button';
+import { space } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import { useAccount } from '@/state/account';
+import { finishErase } from '@/state/erase';
+
+function Erasing(): ReactElement {
+  const { t } = useTranslation();
+  const { page, accent } = usePalette();
+  const [failed, setFailed] = useState(false);
+  // The erase may be one that a crash, or a closed tab, left half done.
+  useEffect(() => {
+    if (!failed) finishErase().catch(() => setFailed(true));
+  }, [failed]);
+  return (
+    <View
+      accessibilityViewIsModal
+      role="alert"
+      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: page }]}
+      testID="erasing"
+    >
+      {!failed && <ActivityIndicator aria-hidden color={accent} />}
+      <Text align="center">{t(failed ? 'account.eraseFailed' : 'account.erasing')}</Text>
+      {failed && (
+        <Button title={t('common.retry')} onPress={() => setFailed(false)} testID="retry-erase" />
+      )}
+    </View>
+  );
+}
+
+/** Hides the app while an erase is under way, since whatever was entered then would be lost. */
+export function EraseCover(): ReactElement | null {
+  return useAccount((account) => account.erasing) ? <Erasing /> : null;
+}
+
+const styles = StyleSheet.create({
+  cover: { alignItems: 'center', justifyContent: 'center', padding: space.xl, gap: space.gutter },
+});
