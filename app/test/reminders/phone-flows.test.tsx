@@ -2,6 +2,9 @@ import { device } from '../doubles/async-storage';
 import { phone } from '../doubles/expo-notifications';
 import { closeApp, launchApp, wipePhone } from '../support/phone-app';
 
+// Android's picker needs its native module even to be imported.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 const realNow = Date.now;
 const PARIS_WINTER = '+01:00';
 let app, zone;

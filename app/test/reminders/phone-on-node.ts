@@ -9,7 +9,8 @@ const platform = {
   },
 };
 jest.doMock('expo-notifications', () => notifications);
-jest.doMock('react-native', () => ({ Platform: platform }));
+export const Linking = { sendIntent: jest.fn() };
+jest.doMock('react-native', () => ({ Platform: platform, Linking }));
 
 export const LABELS = { pay: 'Pay', snooze: 'Later', reminders: 'Reminders', dueDates: 'Due' };
 

@@ -1,5 +1,5 @@
 import { Device } from './device';
-import { phone } from './phone-on-node';
+import { Linking, phone } from './phone-on-node';
 
 const waiting = () => [...phone.waiting.keys()];
 
@@ -103,4 +103,16 @@ describe('an alert that Android is late with', () => {
     await device.open();
     expect(await device.until('2027-01-07T12:00')).toEqual([]);
   });
+});
+
+test('allowing exact alarms on Android makes the waiting alerts exact', async () => {
+  const device = new Device('android', '2027-01-06T12:00');
+  phone.exactAlarms = false;
+  device.pledge('a', '2027-01-07');
+  await device.open();
+  await device.notifier.openExactAlarmSettings();
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  phone.exactAlarms = true;
+  await device.open();
+  expect(await device.until('2027-01-07T09:00')).toEqual(['Due']);
 });

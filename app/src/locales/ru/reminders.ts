@@ -21,7 +21,7 @@ export const reminders: Russian<typeof english> = {
 
   titleField: 'Название',
   titleExample: 'Отложить десятину',
-  suggestedTitle: 'Выплатить обещанное',
+  suggestedTitle: 'Пора выплатить',
   time: 'Время',
   repeat: 'Повтор',
   noneRepeat: 'Нет',
