@@ -229,3 +229,12 @@ test('an alert missed with the phone off is listed, and an unreadable ledger can
   await app.find('upcoming-2027-01-20T09:00');
   await until(() => expect(app.screen.queryByTestId('fell-due-2027-01-07T09:00')).toBeNull());
 });
+
+test('the last of a full list asks for the app to be opened', async () => {
+  phone.decision = 'granted';
+  const daily = { title: 'Give', fireAt: '2027-01-06T20:00', repeat: 'daily', enabled: true };
+  await store({ ...live, kind: 'reminder', id: 'daily', ...daily });
+  await until(() => expect(waiting()).toHaveLength(60));
+  const bodies = waiting().map(({ request }) => request.content.body);
+  expect(bodies).toEqual([...Array(59).fill(''), 'Open the app to keep your alerts coming.']);
+});
