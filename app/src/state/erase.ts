@@ -29,10 +29,10 @@ export function finishErase(): Promise<void> {
     const { erasing, receipt } = await storedAccount();
     if (!erasing) return;
     // After a deletion no token is worth keeping; after a sign-out it waits to be revoked.
-    if (receipt) await forgetAllTokens();
-    await runEraseTasks();
+    const ownTasks = receipt ? [forgetAllTokens] : [];
+    await runEraseTasks(ownTasks);
     await wipeStorage();
-    const complete = await runEraseTasks();
+    const complete = await runEraseTasks(ownTasks);
     // Takes what was written from memory while the first pass ran.
     await wipeStorage();
     await useAccount.update({

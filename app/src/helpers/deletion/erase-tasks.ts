@@ -13,7 +13,7 @@ export function onErase(task: EraseTask): () => void {
 }
 
 /** Says whether every task succeeded. One that fails does not hold back the others. */
-export async function runEraseTasks(): Promise<boolean> {
-  const outcomes = await Promise.allSettled([...tasks].map(async (task) => task()));
+export async function runEraseTasks(others: EraseTask[]): Promise<boolean> {
+  const outcomes = await Promise.allSettled([...tasks, ...others].map(async (task) => task()));
   return outcomes.every(({ status }) => status === 'fulfilled');
 }

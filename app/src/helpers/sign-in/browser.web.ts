@@ -5,6 +5,8 @@ import { PopupBlocked, type SignInBrowser } from './browser-contract';
 /** How long the popup waits for the tab that opened it, which may be closed or asleep. */
 const HANDOVER_MS = 4_000;
 
+const RETURN_ADDRESS = `${location.origin}${WEB_RETURN_PATH}?`;
+
 type Message = { link: string } | { taken: string };
 
 // A page's opener policy, ours or Google's, cuts a popup off from `window.opener`.
@@ -55,7 +57,10 @@ export const signInBrowser: SignInBrowser = {
       listener(message.link);
     });
     // The address that the page was loaded at: navigation has rewritten the address bar by now.
-    const loadedAt = performance.getEntriesByType('navigation')[0]?.name;
-    if (loadedAt?.startsWith(`${location.origin}${WEB_RETURN_PATH}?`)) handOver(loadedAt, listener);
+    new PerformanceObserver((entries, observer) => {
+      observer.disconnect();
+      const loadedAt = entries.getEntries()[0]?.name;
+      if (loadedAt?.startsWith(RETURN_ADDRESS)) handOver(loadedAt, listener);
+    }).observe({ type: 'navigation', buffered: true });
   },
 };

@@ -33,10 +33,10 @@ export const account = {
   deleteForGood: 'Deleting cannot be undone. You can save a copy of your ledger first.',
   deleteCloudNeedsSignIn:
     'You are not signed in, so only this device is erased. If you have a cloud copy, sign in to delete it too.',
-  deleteFromDevice: 'Erased from this device',
+  deleteFromDevice: 'Will be erased from this device',
   deleteDeviceRest:
     'Your periods and settings, the previous ledger kept for undoing, all alerts and the app’s temporary files',
-  deleteFromCloud: 'Deleted from the cloud',
+  deleteFromCloud: 'Will be deleted from the cloud',
   deleteCloudRecords: 'The whole cloud copy of your ledger',
   deleteCloudBackups: 'All your backups',
   deleteCloudAccount: 'Your account with us, its email address and every sign-in',

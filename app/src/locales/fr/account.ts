@@ -37,10 +37,10 @@ export const account: French<typeof english> = {
     'La suppression est définitive. Vous pouvez d’abord enregistrer une copie de votre registre.',
   deleteCloudNeedsSignIn:
     'Sans connexion à un compte, seul cet appareil est effacé. Si vous avez une copie dans le cloud, connectez-vous pour la supprimer aussi.',
-  deleteFromDevice: 'Effacé de cet appareil',
+  deleteFromDevice: 'Sera effacé de cet appareil',
   deleteDeviceRest:
     'Vos périodes et réglages, le registre précédent gardé pour revenir en arrière, toutes les alertes et les fichiers temporaires de l’app',
-  deleteFromCloud: 'Supprimé du cloud',
+  deleteFromCloud: 'Sera supprimé du cloud',
   deleteCloudRecords: 'Toute la copie de votre registre dans le cloud',
   deleteCloudBackups: 'Toutes vos sauvegardes',
   deleteCloudAccount: 'Votre compte chez nous, son adresse e-mail et toutes ses connexions',

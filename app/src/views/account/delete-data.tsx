@@ -10,6 +10,7 @@ import { useLedger } from '@/hooks/use-ledger';
 import { useAccount } from '@/state/account';
 import { deleteMyData } from '@/state/deletion';
 import { signInFor } from '@/state/sign-in';
+import { useSync } from '@/state/sync-status';
 import { CloudLosses, DeletionPage, Survivors } from './deletion-page';
 import { Loss, Topic } from './points';
 import { SignInButton } from './sign-in-button';
@@ -36,6 +37,7 @@ export function DeleteData(): ReactElement {
   const { status, userId, email } = useAccount();
   const counts = countsOf(useLedger());
   const save = useSaveCopy();
+  const arrived = useSync((sync) => sync.firstPullEnded);
   const inCloud = status === 'signedIn' || status === 'expired';
   const footer = (
     <TypedConfirmation
@@ -61,9 +63,11 @@ export function DeleteData(): ReactElement {
           <SignInButton small look="plain" />
         </Banner>
       )}
+      {/* The counts, and a copy saved now, would lack what is only in the cloud. */}
+      {status === 'signedIn' && !arrived && <Banner tone="warning" text={t('sync.notArrived')} />}
       {status === 'deleted' && <Banner text={t('account.deletedBody')} />}
       <Topic title={t('account.deleteFromDevice')} testID="device-losses">
-        <Loss text={countLines(counts).join(', ')} />
+        <Loss text={countLines(counts).join('\n')} />
         <Loss text={t('account.deleteDeviceRest')} />
       </Topic>
       {inCloud && <CloudLosses email={email} />}
