@@ -1,0 +1,117 @@
+import { compareText, monthOf, shiftDay, startOfYear } from './dates';
+import { addTotals, inRange, noTotals, totalsOver, type DayRange, type Totals } from './days';
+import { type Ledger } from './ledger';
+import { progressOf, titheOn } from './money';
+import { orderedPeriods } from './periods';
+import { type Percentage } from './records';
+
+export type Span = Required<DayRange>;
+
+const MAX_NAMED_SLICES = 7;
+const SMALL_SLICE_PERCENT = 3;
+/** A span longer than this leaves out the empty months at its two ends. */
+const YEAR_OF_MONTHS = 12;
+
+/** The calendar month or year around a day. */
+export function spanAround(day: string, unit: 'month' | 'year'): Span {
+  const from = unit === 'year' ? startOfYear(day) : `${monthOf(day)}-01`;
+  return { from, to: shiftDay(shiftDay(from, 1, unit), -1, 'day') };
+}
+
+/** To one decimal. */
+const percentOf = (part: number, whole: number): number => Math.round((part * 1000) / whole) / 10;
+
+const monthNumber = (day: string): number =>
+  Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+
+export interface MonthTotals extends Totals {
+  /** YYYY-MM. */
+  month: string;
+}
+
+/** Oldest first, empty months included; none at all if the span has no entries. */
+export function monthlyTotals({ days }: Pick<Ledger, 'days'>, span: Span): MonthTotals[] {
+  const inside = days.filter((day) => inRange(day.date, span));
+  const [newest, oldest] = [inside[0], inside[inside.length - 1]];
+  if (!newest || !oldest) return [];
+  const long = monthNumber(span.to) - monthNumber(span.from) >= YEAR_OF_MONTHS;
+  const first = monthNumber(long ? oldest.date : span.from);
+  const last = monthNumber(long ? newest.date : span.to);
+  const months = Array.from({ length: last - first + 1 }, (_, index) => {
+    const [year, month] = [Math.floor((first + index) / 12), ((first + index) % 12) + 1];
+    return { ...noTotals(), month: `${year}-${String(month).padStart(2, '0')}` };
+  });
+  for (const day of inside) {
+    const month = months[monthNumber(day.date) - first];
+    if (month) addTotals(month, day);
+  }
+  return months;
+}
+
+export interface GivingSlice {
+  /** Absent for the removed person, and for a group. */
+  name?: string;
+  /** Above one in the last slice, which groups the small ones. */
+  recipients: number;
+  givenMinor: number;
+  percent: number;
+}
+
+/** Largest first. The slices add up to all that was given in the span. */
+export function givingByPerson(ledger: Pick<Ledger, 'days' | 'people'>, span: Span): GivingSlice[] {
+  const sums = new Map<string | undefined, { name?: string; givenMinor: number }>();
+  let total = 0;
+  for (const day of ledger.days) {
+    if (!inRange(day.date, span)) continue;
+    total += day.given;
+    for (const { personId, amountMinor } of day.payments) {
+      const person = ledger.people.get(personId);
+      const sum = sums.get(person?.id) ?? { name: person?.name, givenMinor: 0 };
+      sum.givenMinor += amountMinor;
+      sums.set(person?.id, sum);
+    }
+  }
+  const all = [...sums.values()]
+    .sort((a, b) => b.givenMinor - a.givenMinor || compareText(a.name ?? '', b.name ?? ''))
+    .map((sum) => ({ ...sum, recipients: 1, percent: percentOf(sum.givenMinor, total) }));
+  const named = all.slice(0, MAX_NAMED_SLICES).filter((one) => one.percent >= SMALL_SLICE_PERCENT);
+  const small = all.slice(named.length);
+  if (small.length < 2) return all;
+  const givenMinor = small.reduce((sum, one) => sum + one.givenMinor, 0);
+  const percent = percentOf(givenMinor, total);
+  return [...named, { recipients: small.length, givenMinor, percent }];
+}
+
+export interface YearShare {
+  /** 1 January, or the first period's start if that is later: nothing before it is counted. */
+  from: string;
+  base: number;
+  given: number;
+  /** Of the base. Undefined unless the base is above zero. */
+  percent: number | undefined;
+  /** The current period's percentage. */
+  chosen: Percentage;
+  /** How much of the chosen percentage has been given, from 0 to 1. */
+  progress: number;
+}
+
+/** The share actually given this year, up to and including today. */
+export function yearShare(
+  ledger: Pick<Ledger, 'days' | 'periods'>,
+  today: string,
+): YearShare | undefined {
+  const periods = orderedPeriods(ledger);
+  const [first, current] = [periods[0], periods[periods.length - 1]];
+  if (!first || !current) return undefined;
+  const from = first.start > startOfYear(today) ? first.start : startOfYear(today);
+  const { tithable, deductible, given } = totalsOver(ledger.days, { from, to: today });
+  const base = tithable - deductible;
+  return {
+    from,
+    base,
+    given,
+    percent: base > 0 ? percentOf(given, base) : undefined,
+    chosen: current.percentage,
+    progress: progressOf(given, titheOn(base, current.percentage)),
+  };
+}
