@@ -1,4 +1,97 @@
 import type { premium as english } from '../en/premium';
 import { type Hebrew } from '../translation';
 
-export const premium: Hebrew<typeof english> = {};
+export const premium: Hebrew<typeof english> = {
+  name: 'פרימיום',
+  upgrade: 'שדרוג לפרימיום',
+  restorePurchases: 'שחזור רכישות',
+  locked: 'זמין בפרימיום',
+
+  statusFree: 'זו הגרסה החינמית.',
+  statusActive: 'פעיל',
+  statusUntil: 'פעיל עד {{day}}',
+  statusUnverified: 'המינוי לא אומת יותר משבעה ימים. יש להתחבר לאינטרנט כדי להחזיר אותו.',
+
+  benefitWallet: 'ארנק עם היתרות במזומן ובכסף וירטואלי',
+  benefitStatistics: 'סטטיסטיקה של ההכנסות, ההוצאות והנתינה',
+  benefitBackups: 'גיבוי יומי אוטומטי לחשבון',
+  benefitNoAds: 'בלי פרסומות',
+
+  paywallSubtitle: 'התמונה המלאה של הנתינה שלך.',
+  paywallTest: 'זוהי רכישת ניסיון, ללא חיוב כספי.',
+  monthlyPrice: 'לחודש',
+  yearlyPrice: 'לשנה',
+  monthlyBuy: 'רכישת מינוי חודשי',
+  yearlyBuy: 'רכישת מינוי שנתי',
+
+  unlockedPurchase: 'פרימיום הופעל',
+  pendingPurchase: 'החנות עדיין לא אישרה את הרכישה.',
+  nothingToRestorePurchase: 'אין רכישה פעילה לשחזור.',
+  cancelledPurchase: 'הרכישה בוטלה. לא בוצע חיוב.',
+  offlinePurchase: 'אין גישה לחנות. יש להתחבר לאינטרנט ולנסות שוב.',
+  unavailablePurchase: 'רכישות אינן זמינות בגרסה זו של האפליקציה.',
+  failedPurchase: 'החנות לא הצליחה להשלים את הפעולה. אפשר לנסות שוב מאוחר יותר.',
+
+  adsSpace: 'שטח פרסום',
+  adsPersonalSpace: 'שטח פרסום מותאם אישית',
+  adsConsent: 'פרסומות מותאמות אישית',
+  adsConsentHint: 'הפרסומות לעולם אינן רואות את הפנקס.',
+
+  walletTotal: 'יתרה כוללת',
+  walletMethod:
+    'הכנסות פחות הוצאות ומה שניתן, מאז ומתמיד. כל רישום נספר כאן, גם אם אינו חייב במעשר.',
+
+  statsSpan: 'תאריכים להצגה',
+  monthSpan: 'חודש',
+  yearSpan: 'שנה',
+  customSpan: 'טווח אחר',
+  earlierStep: 'לפני {{title}}',
+  laterStep: 'אחרי {{title}}',
+  statsFlows: 'נכנס ויצא',
+  statsIncome: 'הכנסות',
+  statsExpenses: 'הוצאות',
+  statsByPerson: 'נתינה לפי מקבל',
+  statsOthers: 'אחרים ({{recipients, number}})',
+  statsPercent: '{{percent, number}}%',
+  statsNothingGiven: 'לא ניתן דבר בתאריכים אלה.',
+  statsEmpty: 'אין רישומים בתאריכים אלה',
+  statsEmptyHint: 'אפשר לבחור תאריכים אחרים או להוסיף הכנסה.',
+  statsShare: 'שיעור הנתינה מאז {{day}}',
+  statsChosen: 'האחוז שבחרת',
+
+  backupsTitle: 'גיבויים',
+  backupsNow: 'גיבוי עכשיו',
+  backupsLast: 'גיבוי אחרון: {{time}}',
+  backupsNeedsAccount: 'תחילה יש להיכנס לחשבון.',
+  backupsSignIn: 'כניסה לחשבון להצגת הגיבויים',
+  backupsRule:
+    'פעם ביום, בפתיחת האפליקציה, הפנקס מגובה אם השתנה. {{kept}} הגיבויים האחרונים נשמרים.',
+  backupsKept: 'בחשבון שלך',
+  backupsNone: 'עדיין אין גיבויים',
+  backupsSize: '{{kilobytes, number}} ק״ב',
+  backupsMade: 'הגיבוי נשמר',
+  backupsNotMade: 'הגיבוי נכשל',
+  backupsRestore: 'שחזור',
+  backupsRestoreTitle: 'לשחזר את הגיבוי מתאריך {{time}}?',
+  backupsRestored: 'הגיבוי שוחזר',
+  backupsNotRestored: 'הגיבוי לא שוחזר',
+  backupsSyncFirst: 'על המכשיר להשלים קודם את הסנכרון הראשון. מצבו מופיע בהגדרות.',
+  offlineFault: 'אין חיבור לאינטרנט. יש להתחבר ולנסות שוב.',
+  insecureFault: 'לא ניתן להגיע לשרת באופן מאובטח. אפשר לנסות שוב מאוחר יותר.',
+  unauthorizedFault: 'תוקף הכניסה פג. יש להיכנס שוב.',
+  too_largeFault: 'גודל הגיבוי מוגבל ל־{{megabytes}} מ״ב. אפשר לשמור עותק במקום זאת.',
+  rate_limitedFault: 'היו יותר מדי ניסיונות. אפשר לנסות שוב בעוד שעה.',
+  not_foundFault: 'גיבויים חדשים יותר החליפו את הגיבוי הזה.',
+  otherFault: 'השרת לא השלים את הבקשה. אפשר לנסות שוב מאוחר יותר.',
+
+  supportTitle: 'פנייה לתמיכה',
+  supportSubject: 'עזרה עם Tithe Tracking',
+  supportNoMailApp: 'אם לא נפתחה אפליקציית דואר, אפשר לכתוב לכתובת:',
+  supportNoAddress: 'לעותק זה של האפליקציה אין כתובת תמיכה. אפשר לפנות למי שהתקין אותו.',
+  supportCopy: 'העתקת הכתובת',
+  supportCopied: 'הכתובת הועתקה',
+  supportNotCopied: 'ההעתקה נכשלה. הכתובת היא {{address}}',
+
+  crashTitle: 'משהו השתבש',
+  crashBody: 'האפליקציה לא הצליחה להציג את המסך. כל מה שנשמר עדיין נמצא במכשיר.',
+};

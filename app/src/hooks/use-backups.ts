@@ -1,0 +1,76 @@
+import { MAX_BACKUP_BYTES, type Backup } from '@tithe/ledger/protocol';
+import { useTranslation } from 'react-i18next';
+import { ApiError, hasCode } from '@/helpers/api/api-error';
+import { type Cloud } from '@/helpers/api/cloud';
+import { unpackBackup } from '@/helpers/backups/archive';
+import { i18n } from '@/helpers/i18n';
+import { faultText } from '@/helpers/i18n/faults';
+import { notify } from '@/helpers/notices';
+import { currentCloud, signIn, useAccount } from '@/state/account';
+import { backUpNow, useBackups, useOwnBackup } from '@/state/backups';
+import { inform } from '@/state/dialog';
+import { useSync } from '@/state/sync-status';
+import { useToday } from '@/state/today';
+import { offerRestore } from './use-copies';
+import { useFormat } from './use-format';
+import { useTask, type Task } from './use-task';
+
+const { t } = i18n;
+
+const NAMED_FAULTS = [
+  'offline',
+  'insecure',
+  'unauthorized',
+  'too_large',
+  'rate_limited',
+  'not_found',
+] as const;
+
+export function backupFaultText(error: unknown): string {
+  if (!(error instanceof ApiError)) return faultText(error);
+  const fault = NAMED_FAULTS.find((code) => code === error.code) ?? 'other';
+  return t(`premium.${fault}Fault`, { megabytes: MAX_BACKUP_BYTES / 1024 / 1024 });
+}
+
+/**
+ * Signed out, it leads to sign-in. Before the first sync has ended, the ledger may be partial or
+ * another account's, so it is neither backed up nor replaced.
+ */
+function useCloudTask(failed: string, work: (cloud: Cloud) => Promise<void>): Task {
+  return useTask(async () => {
+    const cloud = currentCloud();
+    if (!cloud) return signIn();
+    if (!useSync.getState().firstPullEnded) return inform(failed, t('premium.backupsSyncFirst'));
+    await work(cloud).catch((error: unknown) => {
+      if (hasCode(error, 'sign_in_ended')) return;
+      void inform(failed, backupFaultText(error), t('common.nothingChanged'));
+    });
+  });
+}
+
+export function useBackUpNow(): Task {
+  return useCloudTask(useTranslation().t('premium.backupsNotMade'), async (cloud) => {
+    await backUpNow(cloud);
+    notify(t('premium.backupsMade'));
+  });
+}
+
+export function useRestoreBackup({ id, createdAt }: Backup): Task {
+  const time = useFormat().instant(createdAt);
+  return useCloudTask(useTranslation().t('premium.backupsNotRestored'), async (cloud) => {
+    const records = await unpackBackup(await cloud.readBackup(id), useToday.getState());
+    if (cloud !== currentCloud()) return;
+    await offerRestore(records, {
+      title: t('premium.backupsRestoreTitle', { time }),
+      action: t('premium.backupsRestore'),
+      done: t('premium.backupsRestored'),
+    });
+  });
+}
+
+/** When the account was last backed up: by the server's list, or offline by this device's note. */
+export function useLastBackupTime(): number | undefined {
+  const userId = useAccount((account) => account.userId);
+  const noted = useOwnBackup((note) => (note.userId === userId ? note.own?.madeAt : undefined));
+  return useBackups(({ kept }) => (kept ? kept[0]?.createdAt : noted));
+}
