@@ -6,7 +6,8 @@ import { connect } from 'node:tls';
 import { gzipSync } from 'node:zlib';
 import { ENGINES } from './support/databases';
 import { person, times } from './support/records';
-import { closingAfterEach, outcome, serverForAll } from './support/suite';
+import { holdPost } from './support/slow-request';
+import { closingAfterEach, outcome, serverForAll, until } from './support/suite';
 import { startTestServer, type Device } from './support/test-server';
 
 const BAD = '400 bad_request';
@@ -147,6 +148,20 @@ describe('rates', () => {
     expect(await outcome(calm.backUp(gzipSync('ledger')))).toBe(LIMITED);
     expect(await outcome(calm.pull())).toBe('ok');
     expect(await outcome(busy.ask('DELETE', '/me'))).toBe('ok');
+  });
+
+  test('a user has 16 requests open at most, and hanging up frees their places', async () => {
+    const server = await limited({ RATE_LIMIT_FACTOR: '1' });
+    const phone = await server.signIn();
+    const holdAll = () => Promise.all(times(16, () => holdPost(server, '/sync/push', phone.token)));
+    let held = await holdAll();
+    await until(async () => (await outcome(phone.pull())) === LIMITED);
+    await Promise.all(held.map(({ abandon }) => abandon()));
+    await until(async () => (await outcome(phone.pull())) === 'ok');
+
+    held = await holdAll();
+    expect(await outcome(phone.ask('DELETE', '/me'))).toBe('ok');
+    await Promise.all(held.map(({ abandon }) => abandon()));
   });
 
   test.each([

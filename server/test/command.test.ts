@@ -61,7 +61,7 @@ test('SIGTERM lets a push in flight finish, and does not wait for an unused conn
   const phone = await server.signIn();
   const unused = connect(Number(new URL(server.apiUrl).port), '127.0.0.1').on('error', () => {});
   await once(unused, 'connect');
-  const finish = await holdPost(server, '/sync/push', phone.token);
+  const { finish } = await holdPost(server, '/sync/push', phone.token);
 
   const stopped = server.stop();
   await until(() =>

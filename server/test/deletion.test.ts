@@ -122,13 +122,13 @@ describe.each(ENGINES)('on %s', (engine) => {
 
   test('a push and a backup that were let in before it bring nothing back', async () => {
     const phone = await server.signIn();
-    const finishPush = await holdPost(server, '/sync/push', phone.token);
-    const finishBackup = await holdPost(server, '/backups', phone.token, 'application/gzip');
+    const push = await holdPost(server, '/sync/push', phone.token);
+    const backup = await holdPost(server, '/backups', phone.token, 'application/gzip');
     await phone.pull();
     await phone.ask('DELETE', '/me');
     const refusal = { status: 401, code: 'account_deleted' };
-    expect(await finishPush(JSON.stringify({ records: [person('late')] }))).toEqual(refusal);
-    expect(await finishBackup(gzipSync('late'))).toEqual(refusal);
+    expect(await push.finish(JSON.stringify({ records: [person('late')] }))).toEqual(refusal);
+    expect(await backup.finish(gzipSync('late'))).toEqual(refusal);
     expect(await tablesWith(phone.userId)).toEqual(['deleted_users']);
   });
 

@@ -59,6 +59,8 @@ export function createListener(
     bodyLimit: SMALL_BODY_BYTES,
     // Long enough for the largest backup on a slow line.
     requestTimeout: 5 * MINUTE,
+    // A line that has gone silent gives up its memory.
+    connectionTimeout: 2 * MINUTE,
     exposeHeadRoutes: false,
     return503OnClosing: false,
     // Dropped, not refused, so that one odd record cannot block its batch.

@@ -9,6 +9,9 @@ import { callerOf } from '../http/access';
 import { pull } from './pull';
 import { push } from './push';
 
+/** Each chunk of compressed output costs a trip to the thread pool. */
+const chunkSize = 128 * 1024;
+
 const pushSchema = z.object({ records: z.custom<unknown[]>(Array.isArray) });
 
 export async function syncRoutes(api: FastifyInstance, { db }: { db: Db }): Promise<void> {
@@ -16,8 +19,8 @@ export async function syncRoutes(api: FastifyInstance, { db }: { db: Db }): Prom
   await api.register(compress, {
     encodings: ['br', 'gzip'],
     requestEncodings: ['gzip', 'identity'],
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { level: 1 },
+    brotliOptions: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { chunkSize, level: 1 },
   });
 
   api.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request, reply) => {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:https';
 import { text } from 'node:stream/consumers';
 
-/** Opens a POST and holds its body back. The function that it answers sends the body. */
+/** Opens a POST and holds its body back. `finish` sends the body; `abandon` hangs up. */
 export async function holdPost(server, path: string, token: string, type = 'application/json') {
   const headers = {
     authorization: `Bearer ${token}`,
@@ -17,9 +17,11 @@ export async function holdPost(server, path: string, token: string, type = 'appl
   });
   const answered = once(held, 'response');
   await once(held, 'continue');
-  return async (body: string | Uint8Array) => {
+  const abandon = () => Promise.allSettled([answered, held.destroy()]);
+  const finish = async (body: string | Uint8Array) => {
     held.end(body);
     const [response] = await answered;
     return { status: response.statusCode, ...JSON.parse(await text(response)) };
   };
+  return { finish, abandon };
 }
