@@ -9,12 +9,7 @@ export const sync = {
   sending: 'Sending records: {{done, number}} of {{total, number}}',
   notArrived: 'Your cloud ledger has not reached this device yet.',
   offlineFailure: 'You are offline. Sync will go on when you reconnect.',
-  insecureFailure: 'Could not reach the server securely. The app will try again.',
-  timeoutFailure: 'The server took too long. The app will try again.',
-  fullFailure:
-    'Your cloud copy is full, so new entries stay on this device. Delete some to make room.',
   storageFailure: 'Sync could not save to this device. Free some space and try again.',
-  otherFailure: 'The server could not sync. The app will try again.',
   settingsKind: 'Settings',
   periodKind: 'Period',
   transactionKind: 'Transaction',
@@ -62,5 +57,5 @@ export const sync = {
   clearLoses_other:
     '{{count, number}} changes have not reached the cloud. Clearing loses them for good.',
   clearUnsynced:
-    'This device has not finished its first sync. Clearing loses for good whatever is only here.',
+    'This device is not in sync with the cloud. Clearing loses for good whatever is only here.',
 };

@@ -12,13 +12,8 @@ export const sync: French<typeof english> = {
   sending: 'Éléments envoyés : {{done, number}} sur {{total, number}}',
   notArrived: 'Votre registre du cloud n’est pas encore arrivé sur cet appareil.',
   offlineFailure: 'Vous êtes hors ligne. La synchronisation reprendra au retour du réseau.',
-  insecureFailure: 'Impossible de joindre le serveur de façon sécurisée. L’application réessaiera.',
-  timeoutFailure: 'Le serveur a mis trop de temps. L’application réessaiera.',
-  fullFailure:
-    'Votre copie dans le cloud est pleine : les nouvelles saisies restent sur cet appareil. Supprimez-en pour faire de la place.',
   storageFailure:
     'La synchronisation n’a pas pu écrire sur cet appareil. Libérez de l’espace et réessayez.',
-  otherFailure: 'Le serveur n’a pas pu synchroniser. L’application réessaiera.',
   settingsKind: 'Réglages',
   periodKind: 'Période',
   transactionKind: 'Opération',
@@ -69,5 +64,5 @@ export const sync: French<typeof english> = {
   clearLoses_other:
     '{{count, number}} modifications ne sont pas dans le cloud. Effacer les perd définitivement.',
   clearUnsynced:
-    'Cet appareil n’a pas terminé sa première synchronisation. Effacer perd définitivement ce qui n’existe qu’ici.',
+    'Cet appareil n’est pas synchronisé avec le cloud. Effacer perd définitivement ce qui n’existe qu’ici.',
 };

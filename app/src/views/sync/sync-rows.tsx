@@ -30,62 +30,71 @@ function useStatusLine(): string {
   return sentences.filter(Boolean).join(' ');
 }
 
-/** The rows that the account group of Settings has while the user is signed in. */
-export function SyncRows(): ReactElement {
+function StatusRow(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { question, running, refused, lost } = useSync();
   const status = useStatusLine();
-  const [signingOut, setSigningOut] = useState(false);
+  if (question) {
+    return (
+      <SettingRow
+        icon="git-merge"
+        title={t('sync.choose')}
+        detail={t('sync.paused')}
+        onPress={() => postponeQuestion(false)}
+        testID="choose-sync"
+      />
+    );
+  }
   const lostLine = lostText(t, format, lost);
-  const refusals = refused.slice(0, REFUSALS_SHOWN).map(({ record, code }) => {
-    return `${recordName(t, format, record)}: ${refusalText(code)}`;
-  });
+  const refusals = refused
+    .slice(0, REFUSALS_SHOWN)
+    .map(({ record, code }) => `${recordName(t, format, record)}: ${refusalText(code)}`);
+  return (
+    <>
+      <SettingRow
+        icon="sync"
+        title={t('sync.now')}
+        detail={status}
+        busy={running}
+        onPress={syncNow}
+        testID="sync-now"
+      />
+      {refused.length > 0 && (
+        <View style={styles.remark}>
+          <Banner
+            tone="warning"
+            text={[t('sync.refused', { count: refused.length }), ...refusals].join('\n')}
+            testID="sync-refused"
+          />
+        </View>
+      )}
+      {lostLine && (
+        <View style={styles.remark}>
+          <Banner text={lostLine} testID="sync-lost" />
+        </View>
+      )}
+    </>
+  );
+}
 
+/** Sync's rows in the account group of Settings. An expired sign-in can only sign out. */
+export function SyncRows(): ReactElement {
+  const { t } = useTranslation();
+  const signedIn = useAccount((account) => account.status === 'signedIn');
+  const [signingOut, setSigningOut] = useState(false);
+  const offerSignOut = (): void => {
+    syncNow();
+    setSigningOut(true);
+  };
   return (
     <>
       <Divided>
-        <View>
-          {question ? (
-            <SettingRow
-              icon="git-merge"
-              title={t('sync.choose')}
-              detail={t('sync.paused')}
-              onPress={() => postponeQuestion(false)}
-              testID="choose-sync"
-            />
-          ) : (
-            <SettingRow
-              icon="sync"
-              title={t('sync.now')}
-              detail={status}
-              busy={running}
-              onPress={syncNow}
-              testID="sync-now"
-            />
-          )}
-          {refused.length > 0 && (
-            <View style={styles.remark}>
-              <Banner
-                tone="warning"
-                text={[t('sync.refused', { count: refused.length }), ...refusals].join('\n')}
-                testID="sync-refused"
-              />
-            </View>
-          )}
-          {lostLine && (
-            <View style={styles.remark}>
-              <Banner text={lostLine} testID="sync-lost" />
-            </View>
-          )}
-        </View>
+        {signedIn && <StatusRow />}
         <SettingRow
           icon="log-out"
           title={t('sync.signOut')}
-          onPress={() => {
-            syncNow();
-            setSigningOut(true);
-          }}
+          onPress={offerSignOut}
           testID="sign-out"
         />
       </Divided>

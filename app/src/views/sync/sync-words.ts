@@ -4,11 +4,9 @@ import { type Progress } from '@/helpers/sync/engine';
 import { type Format } from '@/hooks/use-format';
 import { type SyncFailure } from '@/state/sync-status';
 
-const OWN_SENTENCE = ['offline', 'insecure', 'timeout', 'storage'] as const;
-
 export function failureText(t: TFunction, failure: SyncFailure): string {
-  if (failure === 'account_full') return t('sync.fullFailure');
-  return t(`sync.${OWN_SENTENCE.find((code) => code === failure) ?? 'other'}Failure`);
+  const own = failure === 'offline' || failure === 'storage';
+  return own ? t(`sync.${failure}Failure`) : t(`account.${failure}Error`);
 }
 
 export function progressText(t: TFunction, progress: Progress | undefined): string {
