@@ -1,0 +1,87 @@
+import { launchApp, wipePhone } from '../support/phone-app';
+import { at, firstPeriod, income, settings } from './drafts';
+import { StandInServer } from './stand-in-server';
+
+const API = 'https://api.test';
+const mockNetwork = { connected: true, settings: undefined, listeners: [], fetch: undefined };
+
+jest.mock('@/helpers/config', () => ({
+  config: { apiUrl: 'https://api.test', googleSignIn: true, version: '1', storeBuild: false },
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo/fetch', () => ({ fetch: (...call) => mockNetwork.fetch(...call) }));
+jest.mock('expo-linking', () => ({ getLinkingURL: () => null, addEventListener: () => undefined }));
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: async (address, returnLink) => ({
+    type: 'success',
+    url: `${returnLink}?ticket=ticket&state=${/state=(\w+)/.exec(address)[1]}`,
+  }),
+}));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: (given) => (mockNetwork.settings = given),
+  fetch: async () => ({ isConnected: mockNetwork.connected }),
+  addEventListener: (listener) => void mockNetwork.listeners.push(listener),
+}));
+
+function setConnected(isConnected: boolean) {
+  mockNetwork.connected = isConnected;
+  mockNetwork.listeners.at(-1)({ isConnected });
+}
+
+/** Puts the stand-in behind the app's own API client. */
+function serve(cloud: StandInServer) {
+  const device = cloud.connect();
+  const routes = {
+    '/auth/google/ticket': () => ({ idToken: 'id-token' }),
+    '/auth/google': () => ({ token: 'token', userId: 'user', email: 'giver@example.com' }),
+    '/sync/push': (_query, body) => device.push(JSON.parse(body).records),
+    '/sync/pull': (query) => device.pull(/since=(.+)/.exec(query)?.[1]),
+  };
+  mockNetwork.fetch = async (address: string, { body }) => {
+    if (!mockNetwork.connected) throw new TypeError('Network request failed');
+    const [path, query] = address.slice(API.length).split('?');
+    const text = JSON.stringify((await routes[path]?.(query, body)) ?? {});
+    return { ok: true, status: 200, text: async () => text };
+  };
+}
+
+afterEach(wipePhone);
+
+test('a phone merges, keeps an offline entry across a restart, sends it, and signs out', async () => {
+  const cloud = new StandInServer();
+  const start = `${new Date().getFullYear()}-01-01`;
+  const records = [
+    settings(),
+    firstPeriod({ start, percentage: 20 }),
+    income('salary', 1000_00, { date: start }),
+  ];
+  await cloud.connect().push(records.map((record) => at(1_000, record)));
+  const amounts = () => cloud.records().flatMap((record) => record.amountMinor ?? []);
+  serve(cloud);
+
+  let app = await launchApp();
+  await app.onboard();
+  await app.addIncome('500');
+  await app.tap('tab-settings', 'sign-in', 'merge-with-cloud');
+  await app.expectText('cloud-terms', '€300.00');
+  await app.expectText('device-terms', '€150.00');
+  await app.tap('use-cloud-terms');
+  await app.expectText('sync-now', 'Last sync');
+  expect(amounts()).toEqual([1000_00, 500_00]);
+  expect(mockNetwork.settings.reachabilityShouldRun()).toBe(false);
+
+  app.library.act(() => setConnected(false));
+  await app.addIncome('70');
+  app = await launchApp();
+  await app.expectText('tithe-due', '€314.00');
+  await app.tap('tab-settings');
+  await app.expectText('sync-now', 'You are offline');
+  await app.tap('sign-out');
+  await app.expectText('unsent-warning', '1 change has not reached the cloud.');
+
+  app.library.act(() => [false, true].forEach(setConnected));
+  await app.expectText('sign-out-clear', 'Clear the local copy');
+  expect(amounts()).toEqual([1000_00, 500_00, 70_00]);
+  await app.tap('sign-out-clear');
+  await app.find('continue-without-account');
+});
