@@ -3,6 +3,7 @@ import { FILE_FORMAT, FILE_LISTS, FILE_VERSION } from './file-format';
 import { MAX_FILE_BYTES, MAX_RECORDS } from './limits';
 import { OLDEST } from './merge';
 import { pacer } from './pace';
+import { MAX_RECORD_CHARACTERS } from './protocol';
 import { FIRST_PERIOD_ID, SETTINGS_ID, type Kind, type LiveRecord } from './records';
 import { Refusal } from './refusal';
 import { checkRecord } from './schemas';
@@ -51,6 +52,7 @@ function parseDocument(bytes: Uint8Array): Fields {
 
 function toRecord(kind: Kind, raw: unknown, path: string, id?: unknown): LiveRecord {
   if (!isFields(raw)) throw new Refusal('valueInvalid', path);
+  if (JSON.stringify(raw).length > MAX_RECORD_CHARACTERS) throw new Refusal('recordTooLarge', path);
   const fields: Fields = { updatedAt: OLDEST, deleted: false, ...DEFAULTS[kind] };
   for (const name in raw) {
     const value = raw[name];

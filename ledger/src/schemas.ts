@@ -32,7 +32,7 @@ export const amountField = z
   .number(because('amountNotNumber'))
   .min(1, because('amountTooSmall'))
   .max(MAX_AMOUNT_MINOR, because('amountTooLarge'))
-  .int();
+  .int(because('amountNotWhole'));
 export const nameField = z
   .string(because('nameEmpty'))
   .regex(/[^\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/, because('nameEmpty'))

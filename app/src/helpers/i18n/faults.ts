@@ -4,6 +4,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_RECORDS,
 } from '@tithe/ledger/limits';
+import { MAX_RECORD_CHARACTERS } from '@tithe/ledger/protocol';
 import { Refusal } from '@tithe/ledger/refusal';
 import { type ParseKeys } from 'i18next';
 import { StorageFault } from '@/helpers/storage/storage-fault';
@@ -12,6 +13,7 @@ import { i18n } from '.';
 const LIMITS = {
   nameLength: MAX_NAME_LENGTH,
   noteLength: MAX_NOTE_LENGTH,
+  recordLength: MAX_RECORD_CHARACTERS,
   records: MAX_RECORDS,
   megabytes: MAX_FILE_MEGABYTES,
 };

@@ -18,6 +18,8 @@ export const faults: French<typeof english> = {
     amountNotNumber: 'Ce n’est pas un nombre. Saisissez des chiffres, par exemple 1250,50.',
     amountDecimals:
       'Un montant a deux décimales au plus. Pour les milliers, omettez le séparateur.',
+    amountNotWhole:
+      'Dans un fichier, un montant est un nombre entier de centièmes : 1250 pour 12,50.',
     amountTooSmall: 'Le montant minimal est 0,01.',
     amountTooLarge: 'Le montant maximal est 99 999 999,99.',
     dateInvalid: 'Cette date est incomplète ou n’existe pas.',
@@ -43,6 +45,7 @@ export const faults: French<typeof english> = {
     openingNotFirst: 'Seule la première période peut avoir un solde de départ.',
     idRepeated: 'Deux écritures ont le même identifiant.',
     valueInvalid: 'Une valeur est absente ou incorrecte.',
+    recordTooLarge: 'Une écriture dépasse {{recordLength, number}} caractères.',
     ledgerFull: 'Un registre contient {{records, number}} écritures au plus.',
     fileTooLarge: 'Le fichier dépasse la limite de {{megabytes}} Mo.',
     fileEmpty: 'Le fichier est vide.',

@@ -1,0 +1,152 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { checkFileSize } from '../src/file-reader';
+import { countsOf, ledgerOf } from '../src/ledger';
+import { MAX_FILE_BYTES, MAX_RECORDS } from '../src/limits';
+import { OLDEST } from '../src/merge';
+import { currentFigures } from '../src/periods';
+import {
+  fileOf,
+  ledgerWith,
+  payment,
+  period,
+  person,
+  pledge,
+  readFile,
+  reminder,
+  transaction,
+} from './support/records';
+
+const text = fileOf(
+  ledgerWith(
+    period('first', { start: '2026-01-01', openingMinor: -5_00 }),
+    period('2027-01-01'),
+    transaction('t', { note: 'Noël, "צדקה"\n=1+1 🙂', unsent: true, fromALaterRelease: { a: 1 } }),
+    person('p'),
+    pledge('g'),
+    payment('a', { pledgeId: 'g' }),
+    reminder('r'),
+  ),
+);
+const refusalOf = (file) =>
+  readFile(file).then(
+    () => 'opened',
+    ({ code, path }) => (path ? `${code} at ${path}` : code),
+  );
+
+function changed(change) {
+  const file = JSON.parse(text);
+  change(file);
+  return file;
+}
+
+test('a saved file opens and saves again the same, with no sync state in it', async () => {
+  expect(JSON.parse(fileOf(ledgerOf(await readFile(text))))).toEqual(JSON.parse(text));
+  expect(text).toContain('fromALaterRelease');
+  expect(text).not.toMatch(/unsent|deleted|"kind"/);
+});
+
+const reordered = (value) =>
+  Array.isArray(value)
+    ? value.map(reordered).reverse()
+    : value instanceof Object
+      ? Object.fromEntries(
+          Object.entries(value)
+            .reverse()
+            .map(([key, each]) => [key, reordered(each)]),
+        )
+      : value;
+
+test.each([
+  ['a byte-order mark', `\ufeff${text}`],
+  ['Windows line ends', text.replaceAll('\n', '\r\n')],
+  ['tabs and reordered keys', JSON.stringify(reordered(JSON.parse(text)), null, '\t')],
+  [
+    'nulls for absent fields',
+    changed((file) => Object.assign(file.pledges[0], { note: null, dueDate: null })),
+  ],
+  [
+    'stale derived fields',
+    changed((file) => Object.assign(file.pledges[0], { paidMinor: 1, label: 'paid' })),
+  ],
+  ['ISO timestamps', changed((file) => (file.people[0].updatedAt = new Date(5).toISOString()))],
+])('with %s it opens the same', async (_, file) => {
+  expect(ledgerOf(await readFile(file))).toEqual(ledgerOf(await readFile(text)));
+});
+
+test('a record with no stamp is the oldest', async () => {
+  const records = await readFile(changed((file) => delete file.people[0].updatedAt));
+  expect(records.find(({ id }) => id === 'p').updatedAt).toBe(OLDEST);
+});
+
+test('a date that was within a year when it was entered opens on a clock set back', async () => {
+  const file = changed((each) =>
+    Object.assign(each.transactions[0], { date: '2031-01-01', updatedAt: Date.UTC(2030, 5) }),
+  );
+  expect(await refusalOf(file)).toBe('opened');
+});
+
+test('cut at any byte, it is refused', async () => {
+  const bytes = Buffer.from(text.trimEnd());
+  for (let length = 30; length < bytes.length; length++) {
+    expect(await refusalOf(bytes.subarray(0, length))).toBe('fileCutOff');
+  }
+});
+
+test.each([
+  ['fileEmpty', ' \n'],
+  ['fileForeign', 'date,amount\n2027-01-01,5'],
+  ['fileForeign', '[]'],
+  ['fileForeign', 'null'],
+  ['fileForeign', { format: 'other', version: 1 }],
+  ['fileNotText', Buffer.from(text, 'latin1')],
+  ['fileNotText', Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['fileNewer', { format: 'tithe-ledger', version: 2 }],
+  ['valueInvalid at payments', changed((file) => delete file.payments)],
+  ['valueInvalid at periods', changed((file) => (file.periods = []))],
+  ['valueInvalid at settings.currency', changed((file) => (file.settings.currency = 'euro'))],
+  ['valueInvalid at periods[0].percentage', changed((file) => (file.periods[0].percentage = 15))],
+  ['dateInvalid at periods[1].start', changed((file) => (file.periods[1].start = '2027-02-30'))],
+  ['periodRepeated at periods[1].start', changed((file) => (file.periods[1].start = '2026-01-01'))],
+  [
+    'openingNotFirst at periods[1].openingMinor',
+    changed((file) => (file.periods[1].openingMinor = 1)),
+  ],
+  [
+    'amountNotWhole at transactions[0].amountMinor',
+    changed((file) => (file.transactions[0].amountMinor = 12.5)),
+  ],
+  [
+    'amountNotNumber at transactions[0].amountMinor',
+    changed((file) => (file.transactions[0].amountMinor = '12')),
+  ],
+  [
+    'amountTooLarge at payments[0].amountMinor',
+    changed((file) => (file.payments[0].amountMinor = 1e10)),
+  ],
+  [
+    'dateTooFar at transactions[0].date',
+    changed((file) => (file.transactions[0].date = '2072-01-05')),
+  ],
+  ['nameEmpty at people[0].name', changed((file) => (file.people[0].name = ' '))],
+  ['timeDebtNeedsDate at pledges[0].dueDate', changed((file) => (file.pledges[0].deferred = true))],
+  ['idRepeated at people[1].id', changed((file) => file.people.push(file.people[0]))],
+  ['valueInvalid at people[0].deleted', changed((file) => (file.people[0].deleted = true))],
+  ['recordTooLarge at people[0]', changed((file) => (file.people[0].photo = 'x'.repeat(3e6)))],
+  ['ledgerFull', changed((file) => (file.people = Array(MAX_RECORDS).fill(0)))],
+])('refused as %s', async (expected, file) => {
+  expect(await refusalOf(file)).toBe(expected);
+});
+
+test('a file past the size limit is refused unread', () => {
+  expect(() => checkFileSize(MAX_FILE_BYTES + 1)).toThrow('fileTooLarge');
+  expect(() => checkFileSize(MAX_FILE_BYTES)).not.toThrow();
+});
+
+test('the example ledger opens', async () => {
+  const ledger = ledgerOf(
+    await readFile(readFileSync(path.join(__dirname, '../../examples/ledger.json'))),
+  );
+  expect(countsOf(ledger)).toMatchObject({ people: 6, pledges: 12, reminders: 2 });
+  expect(currentFigures(ledger)).toMatchObject({ due: 154_36, given: 120_00, remaining: 1397_17 });
+});

@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+import { CURRENCIES } from '../../app/src/constants/currencies';
+import { parseAmount } from '../src/amount-input';
+import { MAX_AMOUNT_MINOR } from '../src/limits';
+import { amountText, formatMoney, titheOn } from '../src/money';
+import { LANGUAGES } from '../src/records';
+import cases from './fixtures/amounts.json';
+import { inEachZone } from './support/zones';
+
+const CODES = {
+  'three decimals': 'amountDecimals',
+  'below the limit': 'amountTooSmall',
+  'above the limit': 'amountTooLarge',
+  empty: 'amountEmpty',
+  'not a number': 'amountNotNumber',
+};
+
+function read(typed, language = 'en', currency = 'EUR') {
+  const result = parseAmount(typed, { language, currency });
+  return typeof result === 'number' ? result : result.code;
+}
+
+inEachZone(() => {
+  test.each(cases)('$language "$typed"', ({ language, typed, minor, refused }) => {
+    expect(read(typed, language)).toBe(minor ?? CODES[refused]);
+  });
+});
+
+test.each([
+  ['+12', 1200],
+  ['CHF 1’250.50', 125050],
+  ['12 USD', 1200],
+  ['CA$5', 500],
+  ['1,23,456.78', 12345678],
+  ['1.234.567', 123456700],
+  ['007', 700],
+  ['€', 'amountNotNumber'],
+  ['.', 'amountNotNumber'],
+  ['12k', 'amountNotNumber'],
+  ['5€50', 'amountNotNumber'],
+  ['1,2.50', 'amountNotNumber'],
+  ['1.234,567.8', 'amountNotNumber'],
+  ['(5)', 'amountNotNumber'],
+  ['1234,567', 'amountDecimals'],
+  ['1,234.567', 'amountDecimals'],
+  ['−€5.00', 'amountTooSmall'],
+  ['0.00', 'amountTooSmall'],
+  ['9'.repeat(30), 'amountTooLarge'],
+  ['9'.repeat(1e6), 'amountNotNumber'],
+])('typed amount %#', (typed, expected) => {
+  expect(read(typed)).toBe(expected);
+});
+
+test('whatever the app prints, in any language and currency, reads back', () => {
+  const amounts = fc.oneof(
+    fc.integer({ min: 1, max: MAX_AMOUNT_MINOR }),
+    fc.integer({ min: 1, max: 999_999 }).map((whole) => whole * 100),
+  );
+  for (const language of LANGUAGES) {
+    for (const currency of CURRENCIES) {
+      for (const minor of fc.sample(amounts, { seed: currency.charCodeAt(1), numRuns: 8 })) {
+        const printed = formatMoney(minor, { language, currency }, true);
+        expect([printed, read(printed, language, currency)]).toEqual([printed, minor]);
+        expect(read(amountText(minor, language), language, currency)).toBe(minor);
+      }
+    }
+  }
+});
+
+test.each([
+  [1200_00, 'en', 'JPY', '¥1,200'],
+  [1200_50, 'en', 'JPY', '¥1,200.50'],
+  [5_25, 'en', 'KWD', 'KWD\u00a05.25'],
+  [-5_00, 'en', 'EUR', '−€5.00'],
+  [-0, 'en', 'EUR', '€0.00'],
+  [1234_50, 'fr', 'EUR', '1\u202f234,50\u00a0€'],
+  [-1234_50, 'he', 'ILS', '\u2066−1,234.50\u00a0₪\u2069'],
+  [1_999_999_999_799_999, 'en', 'USD', '$19,999,999,997,999.99'],
+])('%d in %s %s is %s', (minor, language, currency, text) => {
+  expect(formatMoney(minor, { language, currency })).toBe(text);
+});
+
+test('the tithe is exact, rounded half up, for any sum that a ledger can hold', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: 200_000 * MAX_AMOUNT_MINOR }),
+      fc.constantFrom(10, 20),
+      (base, rate) => {
+        expect(BigInt(titheOn(base, rate))).toBe((BigInt(base) * BigInt(rate) + 50n) / 100n);
+      },
+    ),
+    { seed: 1, numRuns: 2000 },
+  );
+});
