@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: 2px solid #4e8f6c;
+        outline-offset: -2px;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1c1c1e;

@@ -1,3 +1,4 @@
+import { dayOf } from '@tithe/ledger/dates';
 import { readLedgerFile } from '@tithe/ledger/file-reader';
 import { countsOf, ledgerOf, type Counts, type Ledger } from '@tithe/ledger/ledger';
 import { formatMoney } from '@tithe/ledger/money';
@@ -12,7 +13,6 @@ import { restoreRecords, saveCopy, undoRestore } from '@/state/copies';
 import { confirm, inform } from '@/state/dialog';
 import { useLedgerState } from '@/state/ledger';
 import { usePreferences } from '@/state/preferences';
-import { useToday } from '@/state/today';
 import { useTask, type Task } from './use-task';
 
 const { t } = i18n;
@@ -60,7 +60,7 @@ export function useOpenCopy(): Task {
   const open = async (): Promise<void> => {
     const bytes = await pickFile();
     if (!bytes) return;
-    const records = await readLedgerFile(bytes, useToday.getState());
+    const records = await readLedgerFile(bytes, dayOf(Date.now()));
     await offerRestore(records, {
       title: t('copy.openTitle'),
       action: t('copy.open'),

@@ -42,7 +42,7 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style={hasLedger || fault ? 'auto' : 'light'} />
-      <Directed>
+      <Directed testID="app">
         <CrashBoundary>{started && (fault ? <StorageTrouble /> : <AppNavigator />)}</CrashBoundary>
         <Overlays />
         <NoticeHost />

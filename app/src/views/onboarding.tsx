@@ -45,14 +45,15 @@ export function Onboarding(): ReactElement {
   return (
     <WelcomePage title={t('common.appName')} subtitle={t('welcome.subtitle')}>
       <DeletionNotice />
+      <ChipChoice
+        onBrand
+        fill
+        label={t('settings.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={(picked) => void usePreferences.update({ language: picked }).catch(notifyFault)}
+      />
       <View style={[styles.choices, { borderColor: onBrandWash }]}>
-        <ChipChoice
-          onBrand
-          label={t('settings.language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={(picked) => void usePreferences.update({ language: picked }).catch(notifyFault)}
-        />
         <View style={styles.line}>
           <Text tone="onBrand">{t('settings.currency')}</Text>
           <Chip

@@ -68,7 +68,9 @@ const styles = StyleSheet.create({
     width: '100%',
     minHeight: 56,
     marginBottom: space.s,
-    borderRadius: space.xs,
+    padding: space.s,
+    marginHorizontal: -space.s,
+    flexGrow: 1,
     verticalAlign: 'top',
   },
   amount: {

@@ -22,6 +22,7 @@ interface ChipProps {
   /** On or off by itself. */
   toggle?: boolean;
   onBrand?: boolean;
+  half?: boolean;
   testID?: string;
 }
 
@@ -37,6 +38,7 @@ export function Chip({
   radio,
   toggle,
   onBrand = false,
+  half,
   ...rest
 }: ChipProps): ReactElement {
   const palette = usePalette();
@@ -44,7 +46,7 @@ export function Chip({
   return (
     <Tap
       feel="medium"
-      style={styles.target}
+      style={[styles.target, half && styles.half]}
       {...((radio || toggle) && { role: radio ? 'radio' : 'checkbox', 'aria-checked': chosen })}
       {...rest}
     >
@@ -64,6 +66,8 @@ interface ChoiceProps<V> {
   value: V;
   onChange(value: V): void;
   onBrand?: boolean;
+  /** The chips share the whole width, two to a line. */
+  fill?: boolean;
 }
 
 /** Chips of which one is chosen. They wrap. */
@@ -73,6 +77,7 @@ export function ChipChoice<V>({
   value,
   onChange,
   onBrand,
+  fill,
 }: ChoiceProps<V>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.choice}>
@@ -84,6 +89,7 @@ export function ChipChoice<V>({
           chosen={option.value === value}
           onPress={() => onChange(option.value)}
           onBrand={onBrand}
+          half={fill}
           testID={option.testID}
         />
       ))}
@@ -113,6 +119,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radius.chip,
   },
+  half: { flexGrow: 1, flexBasis: '40%' },
   chip: {
     minHeight: 38,
     borderRadius: radius.chip,

@@ -1,0 +1,136 @@
+import { readFileSync } from 'node:fs';
+import {
+  addPerson,
+  addTransaction,
+  byId,
+  download,
+  expectFigures,
+  offerCopy,
+  onboard,
+  openCopy,
+  save,
+  savedCopy,
+  setLanguage,
+  tap,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+
+const example = readFileSync('examples/ledger.json', 'utf8');
+
+test('a copy shows what it holds, opens after a confirmation, and can be undone', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addTransaction(page, '1000');
+  await offerCopy(page, `\ufeff${example.replaceAll('\n', '\r\n')}`);
+  await expect(page.getByRole('dialog')).toContainText(
+    /\d+ transactions, 6 people, 12 pledges.*€1,397\.17/,
+  );
+  await tap(page, 'cancel', 'tab-home');
+  await expectFigures(page, { remaining: '€100.00' });
+
+  await openCopy(page, example);
+  await page.reload();
+  await expectFigures(page, { remaining: '€1,397.17' });
+  const [saved, given] = [await savedCopy(page), JSON.parse(example)];
+  for (const list of ['periods', 'transactions', 'people', 'pledges', 'payments', 'reminders']) {
+    expect(new Set(saved[list])).toEqual(new Set(given[list]));
+  }
+  await tap(page, 'undo-copy', 'confirm', 'tab-home');
+  await expectFigures(page, { remaining: '€100.00' });
+});
+
+test('a new device opens a copy from the first screen, and keeps its language', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await tap(page, 'language-fr');
+  await offerCopy(page, example, 'welcome-open-copy');
+  await tap(page, 'confirm');
+  await expectFigures(page, { remaining: '1 397,17 €' });
+});
+
+test('a bad file is refused with its cause, in the user’s language, and changes nothing', async ({
+  page,
+}) => {
+  await onboard(page);
+  await addTransaction(page, '1000');
+  await setLanguage(page, 'ru');
+  for (const [file, cause] of [
+    [example.slice(0, 5000), 'обрезан'],
+    ['name,amount\n', 'не файл Tithe Tracking'],
+    [example.replace('"version": 1', '"version": 2'), 'более новой версией'],
+    [example.replace('"date":"2027-01-05"', '"date":"2027-02-30"'), 'transactions[0].date'],
+  ]) {
+    await offerCopy(page, file);
+    await expect(byId(page, 'form-error')).toContainText(cause);
+    await tap(page, 'cancel');
+  }
+  expect((await savedCopy(page)).transactions).toHaveLength(1);
+});
+
+test('two tabs lose nothing of each other’s', async ({ page, context }) => {
+  await onboard(page);
+  const other = await context.newPage();
+  await other.goto('/');
+  for (const round of [1, 2, 3]) {
+    for (const tab of [page, other]) {
+      await tap(tab, 'add', 'add-transaction');
+      await byId(tab, 'amount').fill(`${round}00`);
+    }
+    await Promise.all([save(page), save(other)]);
+  }
+  for (const tab of [page, other]) await expectFigures(tab, { due: '€120.00' });
+  await addPerson(other, 'School');
+  await page.reload();
+  expect(await savedCopy(page)).toMatchObject({
+    transactions: { length: 6 },
+    people: [{ name: 'School' }],
+  });
+});
+
+test('a failed write is shown and keeps the form', async ({ page }) => {
+  await onboard(page);
+  await tap(page, 'add', 'add-transaction');
+  await byId(page, 'amount').fill('1000');
+  const mend = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await tap(page, 'save');
+  await expect(byId(page, 'form-error')).toContainText('Not saved');
+  await expect(byId(page, 'notice')).toHaveCount(0);
+  await mend.evaluate((run) => run());
+  await save(page);
+  await expectFigures(page, { due: '€100.00' });
+});
+
+test('a damaged ledger is not taken for an empty one; what is sound can be saved', async ({
+  page,
+}) => {
+  await onboard(page);
+  await openCopy(page, example);
+  await page.evaluate(async () => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('tithe-tracking'));
+    const values = database.transaction('values', 'readwrite').objectStore('values');
+    const key = (await done(values.getAllKeys()))
+      .filter((name) => name.startsWith('ledger:page'))
+      .pop();
+    await done(values.put((await done(values.get(key))).slice(0, 99), key));
+  });
+  await page.reload();
+  await expect(page.getByText('Part of the stored ledger is damaged')).toBeVisible();
+  await tap(page, 'retry');
+  const rescued = await download(page, 'salvage');
+  expect(rescued.transactions.length).toBeGreaterThan(200);
+
+  await tap(page, 'start-again', 'confirm');
+  await offerCopy(page, rescued, 'welcome-open-copy');
+  await tap(page, 'confirm');
+  await expectFigures(page, { due: '€154.36' });
+});
