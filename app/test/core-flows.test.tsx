@@ -86,5 +86,6 @@ test('a copy is opened, searched and shared, and Hebrew mirrors with no restart'
 
   await app.tap('language', 'language-he');
   await app.expectText('tab-home', 'בית');
-  expect(await app.find('app')).toHaveStyle({ direction: 'rtl' });
+  const { StyleSheet } = require('react-native');
+  expect(StyleSheet.flatten((await app.find('app')).props.style).direction).toBe('rtl');
 });

@@ -43,3 +43,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(70),
   };
 });
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
+}
+
+// The app goes on working between a test's steps, as it does between a user's.
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -21,7 +21,10 @@ export function loadFeatures(): Promise<void> {
       loaded.start();
       useFeatures.setState({ loaded });
     },
-    () => useFeatures.setState({ failed: true }),
+    (error: unknown) => {
+      console.error(error);
+      useFeatures.setState({ failed: true });
+    },
   ));
 }
 

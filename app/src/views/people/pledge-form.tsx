@@ -24,6 +24,7 @@ import { useEditor } from '@/hooks/use-editor';
 import { useField, useReadingContext } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
 import { useLedger } from '@/hooks/use-ledger';
+import { askForAlerts } from '@/state/alert-permission';
 import { PledgeActions, PledgePayments } from './pledge-extras';
 
 export function PledgeForm({ route }: ScreenProps<'PledgeForm'>): ReactElement {
@@ -39,7 +40,11 @@ export function PledgeForm({ route }: ScreenProps<'PledgeForm'>): ReactElement {
   const stored = pledgeInput(standing, route.params?.personId, context);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: stored });
   const { isSubmitted } = useFormState({ control: form.control });
-  const editor = useEditor(form, (latest, values) => savePledge(latest, ids, values, context));
+  const editor = useEditor(
+    form,
+    (latest, values) => savePledge(latest, ids, values, context),
+    ({ dueDate }) => dueDate && void askForAlerts(),
+  );
 
   // A payment recorded from here, or on another device, shows in these two fields at once.
   const { resetField } = form;
