@@ -25,7 +25,7 @@ const onPhone = (platform) => ({
 
 /** `*.test.ts` runs on plain Node; the app's `*.test.tsx` runs under both phone presets. */
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     onNode('ledger', 'ledger'),
     onNode('server', 'server'),

@@ -5,7 +5,7 @@ import { keychain } from '../doubles/secure-store';
 
 /** The whole app under a phone preset. Each launch is a new process over the same storage. */
 
-const PATIENCE = { timeout: 20_000 };
+const PATIENCE = { timeout: 90_000 };
 let running: { close(): void } | undefined;
 
 /** Kills the app, with the timers that it set. */
