@@ -1,3 +1,4 @@
+import { dayOf } from '@tithe/ledger/dates';
 import { MAX_BACKUP_BYTES, type Backup } from '@tithe/ledger/protocol';
 import { useTranslation } from 'react-i18next';
 import { ApiError, hasCode } from '@/helpers/api/api-error';
@@ -10,7 +11,6 @@ import { currentCloud, signIn, useAccount } from '@/state/account';
 import { backUpNow, useBackups, useOwnBackup } from '@/state/backups';
 import { inform } from '@/state/dialog';
 import { useSync } from '@/state/sync-status';
-import { useToday } from '@/state/today';
 import { offerRestore } from './use-copies';
 import { useFormat } from './use-format';
 import { useTask, type Task } from './use-task';
@@ -58,7 +58,7 @@ export function useBackUpNow(): Task {
 export function useRestoreBackup({ id, createdAt }: Backup): Task {
   const time = useFormat().instant(createdAt);
   return useCloudTask(useTranslation().t('premium.backupsNotRestored'), async (cloud) => {
-    const records = await unpackBackup(await cloud.readBackup(id), useToday.getState());
+    const records = await unpackBackup(await cloud.readBackup(id), dayOf(Date.now()));
     if (cloud !== currentCloud()) return;
     await offerRestore(records, {
       title: t('premium.backupsRestoreTitle', { time }),
