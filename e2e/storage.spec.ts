@@ -134,3 +134,30 @@ test('a damaged ledger is not taken for an empty one; what is sound can be saved
   await tap(page, 'confirm');
   await expectFigures(page, { due: '€154.36' });
 });
+
+test('a browser that holds a version 1 device store opens it whole', async ({ page, server }) => {
+  const sample = (file) => JSON.parse(readFileSync(file, 'utf8'));
+  await page.clock.setFixedTime('2027-01-07T12:00Z');
+  // Any file of the app's origin that is not the app.
+  await page.goto(`${server.appUrl}/icon-192.png`);
+  await page.evaluate(async (entries) => {
+    const request = indexedDB.open('tithe-tracking', 1);
+    request.onupgradeneeded = () => {
+      const values = request.result.createObjectStore('values');
+      for (const [key, value] of Object.entries(entries)) values.put(value, key);
+    };
+    await new Promise((done) => (request.onsuccess = done));
+    request.result.close();
+  }, sample('app/test/storage/fixtures/device-store-1.json'));
+
+  await page.goto('/');
+  // The sample is signed in to a server that is long gone.
+  await expect(byId(page, 'sign-in-again')).toBeVisible();
+  await tap(page, 'cancel');
+  await expectFigures(page, { remaining: '210,11 ₪' });
+  await tap(page, 'open-wallet');
+  await expect(byId(page, 'wallet-total')).toHaveText('1 620,55 ₪');
+  await tap(page, 'back');
+  expect(await savedCopy(page)).toEqual(sample('ledger/test/fixtures/ledger-file-1.json'));
+  await expect(page.getByText('demo@example.com').first()).toBeVisible();
+});

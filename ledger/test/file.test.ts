@@ -150,3 +150,16 @@ test('the example ledger opens', async () => {
   expect(countsOf(ledger)).toMatchObject({ people: 6, pledges: 12, reminders: 2 });
   expect(currentFigures(ledger)).toMatchObject({ due: 154_36, given: 120_00, remaining: 1397_17 });
 });
+
+/** The sample was written by a released build. It never changes; a new format adds its own. */
+test('a version 1 ledger file opens whole', async () => {
+  const sample = readFileSync(path.join(__dirname, 'fixtures/ledger-file-1.json'));
+  const ledger = ledgerOf(await readFile(sample));
+  const given = JSON.parse(sample.toString());
+  expect(JSON.parse(fileOf(ledger))).toMatchObject({
+    ...given,
+    version: expect.any(Number),
+    settings: { ...given.settings, language: 'en' },
+  });
+  expect(currentFigures(ledger)).toMatchObject({ due: 130_11, carried: 110_00, remaining: 210_11 });
+});
