@@ -56,6 +56,8 @@ export type Undo = () => Promise<void>;
 export async function edit(rule: (ledger: Ledger) => Draft[]): Promise<Undo> {
   let reversal: Draft[] = [];
   await ledgerStore.commit((holdings) => {
+    // A form or an Undo can outlive an erase, and must not leave a record in the emptied store.
+    if (!holdings.ledger.settings) throw new Error('There is no ledger to edit');
     const drafts = rule(holdings.ledger);
     reversal = reversalOf(holdings, drafts);
     return editCommit(holdings, drafts, ledgerStore.now());

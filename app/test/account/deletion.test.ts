@@ -218,3 +218,12 @@ test('another device stops syncing and keeps its copy until its user erases it',
   await deleteOn(device);
   await expectErased(device, device);
 });
+
+test('a save or an Undo that comes just after the erase is refused', async () => {
+  const device = await markedDevice();
+  const undo = await device.edit(() => [person('p', 'Renamed')]);
+  await deleteOn(device);
+  await expect(undo()).rejects.toThrow('no ledger');
+  await expect(device.edit(() => [person('late', MARKER)])).rejects.toThrow('no ledger');
+  await expectErased(device, device);
+});
