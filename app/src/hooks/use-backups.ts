@@ -1,9 +1,9 @@
-import { dayOf } from '@tithe/ledger/dates';
 import { MAX_BACKUP_BYTES, type Backup } from '@tithe/ledger/protocol';
 import { useTranslation } from 'react-i18next';
 import { ApiError, hasCode } from '@/helpers/api/api-error';
 import { type Cloud } from '@/helpers/api/cloud';
 import { unpackBackup } from '@/helpers/backups/archive';
+import { currentDay } from '@/helpers/clock';
 import { i18n } from '@/helpers/i18n';
 import { faultText } from '@/helpers/i18n/faults';
 import { notify } from '@/helpers/notices';
@@ -58,7 +58,7 @@ export function useBackUpNow(): Task {
 export function useRestoreBackup({ id, createdAt }: Backup): Task {
   const time = useFormat().instant(createdAt);
   return useCloudTask(useTranslation().t('premium.backupsNotRestored'), async (cloud) => {
-    const records = await unpackBackup(await cloud.readBackup(id), dayOf(Date.now()));
+    const records = await unpackBackup(await cloud.readBackup(id), currentDay());
     if (cloud !== currentCloud()) return;
     await offerRestore(records, {
       title: t('premium.backupsRestoreTitle', { time }),

@@ -1,9 +1,9 @@
-import { dayOf } from '@tithe/ledger/dates';
 import { readLedgerFile } from '@tithe/ledger/file-reader';
 import { countsOf, ledgerOf, type Counts, type Ledger } from '@tithe/ledger/ledger';
 import { formatMoney } from '@tithe/ledger/money';
 import { currentFigures } from '@tithe/ledger/periods';
 import { type LedgerRecord } from '@tithe/ledger/records';
+import { currentDay } from '@/helpers/clock';
 import { pickFile } from '@/helpers/files/pick-file';
 import { i18n } from '@/helpers/i18n';
 import { faultText } from '@/helpers/i18n/faults';
@@ -60,7 +60,7 @@ export function useOpenCopy(): Task {
   const open = async (): Promise<void> => {
     const bytes = await pickFile();
     if (!bytes) return;
-    const records = await readLedgerFile(bytes, dayOf(Date.now()));
+    const records = await readLedgerFile(bytes, currentDay());
     await offerRestore(records, {
       title: t('copy.openTitle'),
       action: t('copy.open'),

@@ -6,7 +6,7 @@ import {
 import { EMPTY_JOURNAL } from '@tithe/ledger/reminders/journal';
 import { type Clock } from '@tithe/ledger/reminders/wall-clock';
 import { create } from 'zustand';
-import { readClock } from '@/helpers/notifier/clock';
+import { readClock } from '@/helpers/clock';
 import { deviceState } from './device-state';
 
 export const useAlertPreferences = deviceState<AlertPreferences>('alerts', DEFAULT_PREFERENCES);

@@ -6,7 +6,7 @@ import { onErase } from '@/helpers/deletion/erase-tasks';
 import { i18n } from '@/helpers/i18n';
 import { notifyFailure } from '@/helpers/notices';
 import { notifier } from '@/helpers/notifier';
-import { readClock } from '@/helpers/notifier/clock';
+import { readClock } from '@/helpers/clock';
 import { reconcile } from '@/helpers/notifier/reconcile';
 import { labels, noticeOf } from '@/helpers/notifier/wording';
 import { deviceStorage } from '@/helpers/storage/device-storage';

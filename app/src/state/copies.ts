@@ -1,8 +1,8 @@
-import { dayOf } from '@tithe/ledger/dates';
 import { ledgerFilePieces } from '@tithe/ledger/file-writer';
 import { type Ledger } from '@tithe/ledger/ledger';
 import { pacer } from '@tithe/ledger/pace';
 import { type LedgerRecord } from '@tithe/ledger/records';
+import { currentDay } from '@/helpers/clock';
 import { exportFile } from '@/helpers/files/device-files';
 import { restoreCommit } from '@/helpers/storage/commits';
 import { hasAccount } from './account';
@@ -18,7 +18,7 @@ export async function saveCopy(given?: Ledger): Promise<void> {
     pieces.push(piece);
     await pause();
   }
-  await exportFile(`tithe-ledger-${dayOf(Date.now())}.json`, pieces);
+  await exportFile(`tithe-ledger-${currentDay()}.json`, pieces);
 }
 
 /** Puts these records in place of the ledger, and keeps the one they replace as the undo copy. */

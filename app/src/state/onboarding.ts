@@ -1,6 +1,6 @@
-import { dayOf } from '@tithe/ledger/dates';
 import { type Percentage } from '@tithe/ledger/records';
 import { missingBasics } from '@tithe/ledger/settings';
+import { currentDay } from '@/helpers/clock';
 import { ledgerStore } from './ledger';
 import { usePreferences } from './preferences';
 
@@ -8,6 +8,6 @@ import { usePreferences } from './preferences';
 export async function beginLedger(currency: string, percentage: Percentage): Promise<void> {
   await usePreferences.update({ language: usePreferences.getState().language });
   await ledgerStore.commit(({ ledger }) => ({
-    put: missingBasics(ledger, { currency, percentage }, dayOf(Date.now())),
+    put: missingBasics(ledger, { currency, percentage }, currentDay()),
   }));
 }

@@ -1,6 +1,6 @@
-import { dayOf } from '@tithe/ledger/dates';
 import { ledgerOf, withRecords } from '@tithe/ledger/ledger';
 import { missingBasics } from '@tithe/ledger/settings';
+import { currentDay } from '@/helpers/clock';
 import { deviceCurrency } from '@/helpers/i18n/device-locale';
 import { deviceStorage } from '@/helpers/storage/device-storage';
 import { salvage, setAside } from '@/helpers/storage/recovery';
@@ -15,7 +15,7 @@ export async function saveSalvage(): Promise<void> {
     currency: overview?.settings.currency ?? deviceCurrency(),
     percentage: overview?.figures.period.percentage ?? 10,
   };
-  const defaults = missingBasics(found, terms, overview?.firstStart ?? dayOf(Date.now()));
+  const defaults = missingBasics(found, terms, overview?.firstStart ?? currentDay());
   await saveCopy(withRecords(found, defaults));
 }
 

@@ -1,6 +1,6 @@
-import { dayOf } from '@tithe/ledger/dates';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { currentDay, readClock } from '@/helpers/clock';
 
 const CHECK_EVERY_MS = 30_000;
 const listeners = new Set<() => void>();
@@ -10,16 +10,17 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-const today = (): string => dayOf(Date.now());
-
 /** The user's own day, read from the clock at each render. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribe, today);
+  return useSyncExternalStore(subscribe, currentDay);
 }
 
-/** Redraws what shows the day at midnight, and on coming back to the app. */
+/** Redraws what shows the day at midnight, in a new time zone, and on coming back to the app. */
 export function followTheDay(): () => void {
-  const check = (): void => listeners.forEach((listener) => listener());
+  function check(): void {
+    readClock();
+    listeners.forEach((listener) => listener());
+  }
   const timer = setInterval(check, CHECK_EVERY_MS);
   const foreground = AppState.addEventListener('change', check);
   return () => {

@@ -20,7 +20,7 @@ import { FormPage } from '@/components/form/form-page';
 import { TextField } from '@/components/form/text-field';
 import { type ScreenProps } from '@/constants/routes';
 import { newId } from '@/helpers/ids';
-import { readClock } from '@/helpers/notifier/clock';
+import { readClock } from '@/helpers/clock';
 import { pledgeText, whenText } from '@/helpers/notifier/wording';
 import { usePlanInput } from '@/hooks/use-alerts';
 import { useEditor } from '@/hooks/use-editor';
