@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { expoEnv, installPackages, root, run, unlessFresh } from './setup.mjs';
+import { finishWebBuild } from './web-files.mjs';
 
 const dist = path.join(root, 'dist');
 
@@ -18,8 +19,17 @@ function contentsOf(...paths) {
   });
 }
 
-const SHARED = ['package-lock.json', 'package.json', 'scripts/build.mjs', 'ledger/src'];
-const APP = ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js'];
+const SHARED = ['package-lock.json', 'package.json', 'ledger/src'];
+const SCRIPTS = ['scripts/build.mjs', 'scripts/web-files.mjs'];
+const APP = [
+  'src',
+  'service-worker',
+  'assets',
+  'public',
+  'index.ts',
+  'app.config.ts',
+  'babel.config.js',
+];
 
 export function exportApp(platforms, folder, ...flags) {
   rmSync(folder, { recursive: true, force: true });
@@ -31,10 +41,11 @@ export function exportApp(platforms, folder, ...flags) {
 }
 
 export function buildWeb() {
-  const inputs = contentsOf(...SHARED, ...APP.map((name) => `app/${name}`));
-  return unlessFresh(path.join(dist, '.web-built'), inputs, () =>
-    exportApp(['web'], path.join(dist, 'web')),
-  );
+  const inputs = contentsOf(...SHARED, ...SCRIPTS, ...APP.map((name) => `app/${name}`));
+  return unlessFresh(path.join(dist, '.web-built'), inputs, () => {
+    exportApp(['web'], path.join(dist, 'web'));
+    return finishWebBuild(path.join(dist, 'web'));
+  });
 }
 
 export async function buildServer() {

@@ -6,7 +6,8 @@ import { installPackages, root, run } from './setup.mjs';
 const STEPS = {
   format: () => run('prettier', ['--check', '--log-level', 'warn', '.']),
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
-  types: () => ['ledger', 'server', 'app'].forEach((name) => run('tsc', ['-p', name])),
+  types: () =>
+    ['ledger', 'server', 'app', 'app/service-worker'].forEach((name) => run('tsc', ['-p', name])),
   unit: () => run('jest', []),
   phones() {
     // Hermes's compiler has no build for Linux on Arm.

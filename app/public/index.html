@@ -6,6 +6,9 @@
     <meta name="app-config" content="{}" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#2F4F3F" />
+    <meta name="apple-mobile-web-app-title" content="Tithe" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Tithe Tracking</title>
     <style>
       html,

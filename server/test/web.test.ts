@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { runInNewContext } from 'node:vm';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { freePort } from './support/stage';
 import { folderForAll } from './support/suite';
@@ -23,7 +25,8 @@ beforeAll(async () => {
   writeFileSync(bundle, 'plain');
   writeFileSync(`${bundle}.br`, brotliCompressSync('from brotli'));
   writeFileSync(`${bundle}.gz`, gzipSync('from gzip'));
-  writeFileSync(path.join(webFolder, 'worker.js'), 'worker');
+  writeFileSync(path.join(webFolder, 'manifest.webmanifest'), '{}');
+  writeFileSync(path.join(webFolder, 'service-worker.js'), 'SERVED');
   writeFileSync(path.join(folder, 'private.txt'), 'private');
   const address = `https://localhost:${await freePort()}`;
   server = await startTestServer({
@@ -76,9 +79,18 @@ test.each([
 });
 
 test('any other file is checked at each use', async () => {
-  const { headers } = await get('/worker.js');
+  const { headers } = await get('/manifest.webmanifest');
   expect(headers.get('cache-control')).toBe('no-cache');
-  expect((await get('/worker.js', { 'if-none-match': headers.get('etag') })).status).toBe(304);
+  const again = await get('/manifest.webmanifest', { 'if-none-match': headers.get('etag') });
+  expect(again.status).toBe(304);
+});
+
+test('the service worker accepts only the page that this server fills in', async () => {
+  const worker = await get('/service-worker.js');
+  expect(worker.headers.get('cache-control')).toBe('no-cache');
+  const { page } = runInNewContext(await worker.text());
+  const hash = createHash('sha256').update(await (await get(page.url)).text());
+  expect(page.integrity).toBe(`sha256-${hash.digest('base64')}`);
 });
 
 test.each([

@@ -7,6 +7,7 @@ import { type Screens } from './feature';
 import { premium } from './premium';
 import { reminders } from './reminders';
 import { sync } from './sync';
+import { updates } from './updates';
 
 /** All that the first screen can do without. On the web it is a second file, fetched after it. */
 
@@ -14,7 +15,7 @@ export { AdBanner } from '@/views/premium/ad-banner';
 export { CrashScreen } from '@/views/premium/crash-screen';
 export { StorageTrouble } from '@/views/storage-trouble';
 
-const FEATURES = [core, account, sync, reminders, premium];
+const FEATURES = [core, account, sync, reminders, premium, updates];
 
 export const screens: Screens = Object.assign({}, ...FEATURES.map((feature) => feature.screens));
 

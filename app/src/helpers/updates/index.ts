@@ -1,0 +1,2 @@
+/** A phone's store brings its updates. */
+export function followUpdates(): void {}

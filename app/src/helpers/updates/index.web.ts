@@ -1,0 +1,71 @@
+import { watchTabUse } from './tab-use';
+import { TAKE_OVER } from './take-over';
+
+/** Shared by the tabs that are in use. A new version takes over only while none holds it. */
+const IN_USE = 'tithe-tracking:in-use';
+/** Lets the first screen's fonts and records arrive before the worker fetches anything. */
+const START_AFTER_MS = 1_000;
+const REVIEW_EVERY_MS = 60_000;
+const CHECK_EVERY_MS = 60 * 60_000;
+
+/**
+ * Keeps the app on this device, and moves every tab to a new version together, at a moment when
+ * none is in use. So two versions never write to one ledger.
+ */
+export function followUpdates(): void {
+  // The dev server builds no worker, and some private windows allow none.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const { serviceWorker, locks } = navigator;
+  let controller = serviceWorker.controller;
+  let outdated = false;
+  let release: (() => Promise<unknown>) | undefined;
+
+  function hold(): void {
+    if (release) return;
+    const released = new Promise<void>((resolve) => {
+      release = () => {
+        release = undefined;
+        resolve();
+        return held;
+      };
+    });
+    const held = locks.request(IN_USE, { mode: 'shared' }, () => released);
+  }
+
+  const inUse = watchTabUse(hold);
+
+  async function review(): Promise<void> {
+    if (inUse()) return hold();
+    if (outdated) return location.reload();
+    await release?.();
+    const waiting = (await serviceWorker.getRegistration())?.waiting;
+    if (!waiting) return;
+    await locks.request(IN_USE, { ifAvailable: true }, (free) => {
+      if (free) waiting.postMessage(TAKE_OVER);
+    });
+  }
+
+  async function check(): Promise<void> {
+    try {
+      const registration = await serviceWorker.register('/service-worker.js');
+      await registration.update();
+      registration.installing?.addEventListener('statechange', review);
+    } catch {
+      // Out of the server's reach, the version at hand serves until the next check.
+    }
+    await review();
+  }
+
+  serviceWorker.addEventListener('controllerchange', () => {
+    // The first worker of all brings the version that is already running.
+    outdated = controller !== null;
+    controller = serviceWorker.controller;
+    void review();
+  });
+  document.addEventListener('visibilitychange', () => document.hidden || void review().then(check));
+  window.addEventListener('online', check);
+  setInterval(review, REVIEW_EVERY_MS);
+  setInterval(check, CHECK_EVERY_MS);
+  setTimeout(check, START_AFTER_MS);
+  void review();
+}

@@ -1,0 +1,4 @@
+import { followUpdates } from '@/helpers/updates';
+import { type Feature } from './feature';
+
+export const updates: Feature = { start: followUpdates };
