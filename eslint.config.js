@@ -1,34 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
-
-/** Inside app/src, a layer may import only those after it. Constants and locales are open to all. */
-const LAYERS = [
-  'navigation',
-  'views',
-  'components',
-  'hooks',
-  'state',
-  'helpers',
-  'constants',
-  'locales',
-];
-
-const forbid = (files, ...patterns) => ({
-  files,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
-});
-
-const appLayers = LAYERS.map((layer, index) =>
-  forbid(
-    [`app/src/${layer}/**`],
-    {
-      regex: `^(@/|(\\.\\./)+)(${['root', ...LAYERS.slice(0, index)].join('|')})(/|$)|^@tithe/server`,
-      message: `Imports run one way: ${LAYERS.join(', ')}, ledger.`,
-    },
-    { regex: '^@expo/vector-icons$', message: 'The package root pulls in every icon font.' },
-  ),
-);
+const layers = require('./scripts/layers.cjs');
 
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '**/.cache/', 'test-results/', 'app/android/', 'app/ios/'] },
@@ -58,13 +31,5 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
     },
   },
-  forbid(['ledger/src/**'], {
-    regex: '^(react|expo|node:|@/|@tithe/|\\.\\./\\.\\./)',
-    message: 'The ledger is plain TypeScript: no React, no I/O.',
-  }),
-  forbid(['server/src/**'], {
-    regex: '^@/|/app/src/',
-    message: 'The server shares only the ledger.',
-  }),
-  ...appLayers,
+  ...layers,
 ]);
