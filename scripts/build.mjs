@@ -19,8 +19,7 @@ function contentsOf(...paths) {
   });
 }
 
-const SHARED = ['package-lock.json', 'package.json', 'ledger/src'];
-const SCRIPTS = ['scripts/build.mjs', 'scripts/web-files.mjs'];
+const SHARED = ['package-lock.json', 'package.json', 'scripts/build.mjs', 'ledger/src'];
 const APP = [
   'src',
   'service-worker',
@@ -41,23 +40,30 @@ export function exportApp(platforms, folder, ...flags) {
 }
 
 export function buildWeb() {
-  const inputs = contentsOf(...SHARED, ...SCRIPTS, ...APP.map((name) => `app/${name}`));
+  const inputs = contentsOf(
+    ...SHARED,
+    'scripts/web-files.mjs',
+    ...APP.map((name) => `app/${name}`),
+  );
   return unlessFresh(path.join(dist, '.web-built'), inputs, () => {
     exportApp(['web'], path.join(dist, 'web'));
     return finishWebBuild(path.join(dist, 'web'));
   });
 }
 
-export async function buildServer() {
-  const { build } = await import('esbuild');
-  await build({
-    entryPoints: [path.join(root, 'server/src/main.ts')],
-    outfile: path.join(dist, 'server.cjs'),
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    external: ['better-sqlite3', 'pg-native'],
-    logLevel: 'warning',
+export function buildServer() {
+  const inputs = contentsOf(...SHARED, 'server/src');
+  return unlessFresh(path.join(dist, '.server-built'), inputs, async () => {
+    const { build } = await import('esbuild');
+    await build({
+      entryPoints: [path.join(root, 'server/src/main.ts')],
+      outfile: path.join(dist, 'server.cjs'),
+      bundle: true,
+      platform: 'node',
+      target: 'node20',
+      external: ['better-sqlite3', 'pg-native'],
+      logLevel: 'warning',
+    });
   });
 }
 

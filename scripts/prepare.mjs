@@ -8,10 +8,17 @@ import { notePackagesInstalled, root } from './setup.mjs';
  */
 
 const { env } = process;
+const globally = env.npm_config_global === 'true';
 const ownInstall =
   ['ci', 'install'].includes(env.npm_command) &&
-  env.npm_config_global !== 'true' &&
+  !globally &&
   path.relative(env.npm_config_local_prefix, root) === '';
+
+// Without that flag npm links the command to its temporary clone, and then deletes the clone.
+if (globally && env._PACOTE_NO_PREPARE_ && env.npm_config_install_links !== 'true') {
+  console.error('To install from git with --global, npm needs --install-links as well.');
+  process.exit(1);
+}
 
 if (!ownInstall) await buildAll();
 // npm sets NODE_ENV so when it leaves the build's tools out.
