@@ -26,6 +26,7 @@ const onPhone = (platform) => ({
 /** `*.test.ts` runs on plain Node; the app's `*.test.tsx` runs under both phone presets. */
 module.exports = {
   testTimeout: 300_000,
+  maxWorkers: '50%',
   projects: [
     onNode('ledger', 'ledger'),
     onNode('server', 'server'),

@@ -1,9 +1,21 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 import { installChromium } from './browser.mjs';
 import { buildAll, exportApp } from './build.mjs';
 import { installPackages, root, run } from './setup.mjs';
 
+/** Jest and Playwright each take half of the cores. */
+const AT_ONCE = 2;
+
+/** The longest comes first, and the others pass beside it. */
 const STEPS = {
+  async browser() {
+    installChromium();
+    await buildAll();
+    run('playwright', ['test']);
+  },
   format: () => run('prettier', ['--check', '--log-level', 'warn', '.']),
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types: () =>
@@ -14,12 +26,29 @@ const STEPS = {
     const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
     exportApp(['android', 'ios'], path.join(root, '.cache', 'phones'), ...flags);
   },
-  async browser() {
-    installChromium();
-    await buildAll();
-    run('playwright', ['test']);
-  },
 };
+
+/** Runs a step in a process of its own, with its name on each line, and says whether it passed. */
+async function passes(name) {
+  const began = Date.now();
+  const say = (line) => console.log(`${name.padEnd(7)} | ${line}`);
+  const child = spawn(process.execPath, [process.argv[1], name]);
+  for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', say);
+  const [status] = await once(child, 'close');
+  say(`${status === 0 ? 'Passed' : 'Failed'} in ${Math.round((Date.now() - began) / 1000)} s.`);
+  return status === 0;
+}
+
+async function runSideBySide(names) {
+  const waiting = names.values();
+  const failed = [];
+  async function takeSteps() {
+    for (const name of waiting) if (!(await passes(name))) failed.push(name);
+  }
+  await Promise.all(Array.from({ length: AT_ONCE }, takeSteps));
+  console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}.` : '\nAll steps passed.');
+  if (failed.length > 0) process.exitCode = 1;
+}
 
 const asked = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
 const unknown = asked.find((name) => !Object.hasOwn(STEPS, name));
@@ -29,8 +58,4 @@ if (unknown) {
 }
 
 await installPackages();
-for (const name of asked) {
-  console.log(`\n== ${name}`);
-  await STEPS[name]();
-}
-console.log('\nAll steps passed.');
+await (asked.length === 1 ? STEPS[asked[0]]() : runSideBySide(asked));
