@@ -83,6 +83,21 @@ test('a reload brings a new version, or a changed setting', async ({ page, site 
   expect(await keptAddresses(page)).toContainEqual(expect.stringContaining('/sentry-'));
 });
 
+test('a page that was loaded past the service worker is updated too', async ({
+  page,
+  context,
+  site,
+}) => {
+  const loaded = page.waitForEvent('load');
+  await (await context.newCDPSession(page)).send('Page.reload', { ignoreCache: true });
+  await loaded;
+  await expect(byId(page, 'ad-slot')).toBeVisible();
+  expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();
+  await site.release(2);
+  await context.clock.fastForward('01:01:00');
+  await expectRelease(page, 2);
+});
+
 test('a version that arrives in part is not used', async ({ page, site }) => {
   const icon = path.join(site.web, 'icon-512.png');
   writeFileSync(icon, 'changed');

@@ -8,6 +8,15 @@ const START_AFTER_MS = 1_000;
 const REVIEW_EVERY_MS = 60_000;
 const CHECK_EVERY_MS = 60 * 60_000;
 
+/** Whether this page has the scripts and settings of the one that the service worker now gives. */
+async function runsKeptVersion(): Promise<boolean> {
+  const kept = new DOMParser().parseFromString(await (await fetch('/')).text(), 'text/html');
+  const partsOf = (page: Document): string[] =>
+    Array.from(page.querySelectorAll('script, meta[name="app-config"]'), (tag) => tag.outerHTML);
+  const running = partsOf(document);
+  return partsOf(kept).every((part) => running.includes(part));
+}
+
 /**
  * Keeps the app on this device, and moves every tab to a new version together, at a moment when
  * none is in use. So two versions never write to one ledger.
@@ -16,7 +25,6 @@ export function followUpdates(): void {
   // The dev server builds no worker, and some private windows allow none.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const { serviceWorker, locks } = navigator;
-  let controller = serviceWorker.controller;
   let outdated = false;
   let release: (() => Promise<unknown>) | undefined;
 
@@ -56,11 +64,9 @@ export function followUpdates(): void {
     await review();
   }
 
-  serviceWorker.addEventListener('controllerchange', () => {
-    // The first worker of all brings the version that is already running.
-    outdated = controller !== null;
-    controller = serviceWorker.controller;
-    void review();
+  serviceWorker.addEventListener('controllerchange', async () => {
+    outdated = !(await runsKeptVersion());
+    await review();
   });
   document.addEventListener('visibilitychange', () => document.hidden || void review().then(check));
   window.addEventListener('online', check);
