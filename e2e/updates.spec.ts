@@ -72,8 +72,25 @@ test('tabs left open move to a new version together, and not while one holds a f
   expect(scripts).toEqual(scripts.map(() => expect.stringMatching(/-2\w{31}\.js$/)));
 });
 
-test('a reload brings a new version, or a changed setting', async ({ page, site }) => {
+test('a reload brings a new version once all of it is there, and a changed setting', async ({
+  page,
+  site,
+}) => {
+  const icon = path.join(site.web, 'icon-512.png');
+  writeFileSync(icon, 'changed');
   await site.release(2);
+  rmSync(icon);
+  const outcome = await page.evaluate(async () => {
+    const { installing } = await (await navigator.serviceWorker.ready).update();
+    await new Promise((changed) => installing.addEventListener('statechange', changed));
+    return installing.state;
+  });
+  expect(outcome).toBe('redundant');
+  await page.reload();
+  await expectFigures(page, { due: '€0.00' });
+  await expectRelease(page, 1);
+
+  writeFileSync(icon, 'changed');
   await page.reload();
   await expectRelease(page, 2);
 
@@ -95,25 +112,5 @@ test('a page that was loaded past the service worker is updated too', async ({
   expect(await page.evaluate(() => navigator.serviceWorker.controller)).toBeNull();
   await site.release(2);
   await context.clock.fastForward('01:01:00');
-  await expectRelease(page, 2);
-});
-
-test('a version that arrives in part is not used', async ({ page, site }) => {
-  const icon = path.join(site.web, 'icon-512.png');
-  writeFileSync(icon, 'changed');
-  await site.release(2);
-  rmSync(icon);
-  const outcome = await page.evaluate(async () => {
-    const { installing } = await (await navigator.serviceWorker.ready).update();
-    await new Promise((changed) => installing.addEventListener('statechange', changed));
-    return installing.state;
-  });
-  expect(outcome).toBe('redundant');
-  await page.reload();
-  await expectFigures(page, { due: '€0.00' });
-  await expectRelease(page, 1);
-
-  writeFileSync(icon, 'changed');
-  await page.reload();
   await expectRelease(page, 2);
 });
