@@ -36,6 +36,20 @@ test('acceptance check 6: Search and sort', async ({ page }) => {
   await expectRows(page, 'transaction-row', ['900,00']);
 });
 
+test('a list that was emptied behind a form fills again', async ({ page }) => {
+  await addTransaction(page, '10', { note: 'kept' });
+  await addTransaction(page, '20', { note: 'dropped' });
+  await tap(page, 'tab-transactions');
+  await byId(page, 'search').fill('dropped');
+  await expectRows(page, 'transaction-row', ['dropped']);
+  await tap(page, 'transaction-row', 'delete', 'confirm');
+  await expectRows(page, 'transaction-row', []);
+  await byId(page, 'search').fill('');
+  await expectRows(page, 'transaction-row', ['kept']);
+  await tap(page, 'undo');
+  await expectRows(page, 'transaction-row', ['dropped', 'kept']);
+});
+
 test.describe('in the example ledger', () => {
   test.beforeEach(({ page }) => openCopy(page, readFileSync('examples/ledger.json')));
 

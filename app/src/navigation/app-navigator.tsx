@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { type StackRoutes } from '@/constants/routes';
 import { navigator, openWaitingRoute } from '@/helpers/navigator';
 import { useDirection } from '@/hooks/use-language';
@@ -17,6 +18,15 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const screens = (...names: (keyof StackRoutes)[]): ReactElement[] =>
   names.map((name) => <Stack.Screen key={name} name={name} component={deferredScreen(name)} />);
+
+/**
+ * On the web a covered screen stays laid out. A list that is measured while it has no size takes
+ * its rows to be of no height, and then draws none.
+ */
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.select({ web: 'transparentModal' as const }),
+};
 
 const WELCOME = screens('Onboarding');
 const PAGES = screens(
@@ -55,7 +65,7 @@ export function AppNavigator(): ReactElement {
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={openWaitingRoute}
     >
-      <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={screenLayout} screenOptions={SCREEN_OPTIONS}>
         {hasLedger ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

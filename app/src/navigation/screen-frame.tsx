@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
+import { useWide } from '@/hooks/use-wide';
 
-/** On the web, keeps the keyboard out of a screen that is behind another. */
+const UNSEEN = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+
+/** On the web, a screen behind another takes no keys, and shows only under a wide window's form. */
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const attributes = { inert: !useIsFocused() };
+  const wide = useWide();
   return (
-    <View {...attributes} style={{ flex: 1 }}>
+    <View {...attributes} style={[{ flex: 1 }, attributes.inert && !wide && UNSEEN]}>
       {children}
     </View>
   );
