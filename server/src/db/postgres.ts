@@ -23,6 +23,7 @@ export function openPostgres(connectionString: string): Database {
     db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }),
     place: `PostgreSQL at ${host}${pathname}`,
     binaryType: 'bytea',
+    fastestTextType: 'text',
     // Dead rows are left to PostgreSQL's own vacuum.
     scrub: async () => undefined,
   };

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Db } from './tables';
 
-/** A rewrite holds every request up, so the next one waits this many times its length. */
+/** A rewrite holds every write up, so the next one waits this many times its length. */
 const REST_FACTOR = 4;
 
 /**

@@ -1,7 +1,7 @@
-import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import path from 'node:path';
+import { sqliteDriver } from './sqlite-driver';
 import { scrubber } from './sqlite-scrub';
 import { type Database, type Tables } from './tables';
 
@@ -9,12 +9,6 @@ import { type Database, type Tables } from './tables';
 class AtomicMigrations extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
-  }
-}
-
-class Dialect extends SqliteDialect {
-  override createAdapter(): SqliteAdapter {
-    return new AtomicMigrations();
   }
 }
 
@@ -27,11 +21,13 @@ export function openSqlite(dataDir: string): Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   // The write-ahead log takes its permissions from this file.
   closeSync(openSync(place, 'a', 0o600));
-  const database = new Sqlite(place);
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('secure_delete = ON');
-  database.pragma('foreign_keys = ON');
-  const db = new Kysely<Tables>({ dialect: new Dialect({ database }) });
-  return { db, place, binaryType: 'blob', scrub: scrubber(db) };
+  const db = new Kysely<Tables>({
+    dialect: {
+      createDriver: () => sqliteDriver(place),
+      createAdapter: () => new AtomicMigrations(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (handle) => new SqliteIntrospector(handle),
+    },
+  });
+  return { db, place, binaryType: 'blob', fastestTextType: 'blob', scrub: scrubber(db) };
 }

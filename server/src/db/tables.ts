@@ -57,6 +57,8 @@ export interface Database {
   /** Where the data is, for the operator. It holds no password. */
   place: string;
   binaryType: 'blob' | 'bytea';
+  /** The type in which a long text comes soonest: SQLite hands over a blob's bytes undecoded. */
+  fastestTextType: 'blob' | 'text';
   /** Removes what deleted rows left in the files, as far as the server can. */
   scrub(): Promise<void>;
 }

@@ -1,6 +1,5 @@
 import cors from '@fastify/cors';
 import { type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 import { accountRoutes } from '../account/routes';
 import { authRoutes } from '../auth/routes';
 import { backupRoutes } from '../backups/routes';
@@ -26,11 +25,11 @@ export async function apiRoutes(
   await guardAccess(api, db, settings.rateLimitFactor);
 
   api.get('/health', PUBLIC, async () => {
-    await sql`select 1`.execute(db);
+    await db.selectNoFrom((row) => row.lit(1).as('up')).execute();
     return { status: 'ok' };
   });
   authRoutes(api, db, settings);
   accountRoutes(api, database);
-  await api.register(syncRoutes, { db });
+  await api.register(syncRoutes, { database });
   await api.register(backupRoutes, { db });
 }

@@ -22,6 +22,8 @@ export function answerFailure(
   if (code === 'server_error') request.log.error({ err }, 'request failed');
   else if (err.cause) request.log.warn({ err }, 'request refused');
   if (STATUS[code] === 401) reply.header('www-authenticate', 'Bearer');
+  // Set for a streamed answer that failed before its first byte.
+  reply.removeHeader('content-encoding');
   reply.code(STATUS[code]).header('cache-control', 'no-store').type('application/json');
   reply.send({ code });
 }

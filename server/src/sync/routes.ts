@@ -4,7 +4,7 @@ import { type FastifyInstance } from 'fastify';
 import { constants } from 'node:zlib';
 import * as z from 'zod';
 import { ApiError, checked } from '../api-error';
-import { type Db } from '../db/tables';
+import { type Database } from '../db/tables';
 import { callerOf } from '../http/access';
 import { pull } from './pull';
 import { push } from './push';
@@ -12,12 +12,20 @@ import { push } from './push';
 /** Each chunk of compressed output costs a trip to the thread pool. */
 const chunkSize = 128 * 1024;
 
+/** Up to here, compressing on the spot costs less than setting up a stream. */
+const SMALL_ANSWER_BYTES = 128 * 1024;
+
 const pushSchema = z.object({ records: z.custom<unknown[]>(Array.isArray) });
 
-export async function syncRoutes(api: FastifyInstance, { db }: { db: Db }): Promise<void> {
+export async function syncRoutes(
+  api: FastifyInstance,
+  { database }: { database: Database },
+): Promise<void> {
   // The fastest levels: records shrink well even so. The body limit counts inflated bytes.
   await api.register(compress, {
     encodings: ['br', 'gzip'],
+    syncThreshold: SMALL_ANSWER_BYTES,
+    detectAlreadyCompressed: false,
     requestEncodings: ['gzip', 'identity'],
     brotliOptions: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     zlibOptions: { chunkSize, level: 1 },
@@ -26,12 +34,12 @@ export async function syncRoutes(api: FastifyInstance, { db }: { db: Db }): Prom
   api.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request, reply) => {
     const { records } = checked(pushSchema, request.body);
     if (records.length > MAX_PUSH_RECORDS) throw new ApiError('too_large');
-    const answer = await push(db, callerOf(request), records);
+    const answer = await push(database.db, callerOf(request), records);
     return reply.type('application/json').send(answer);
   });
 
   api.get<{ Querystring: { since?: unknown } }>('/sync/pull', async (request, reply) => {
-    const answer = await pull(db, callerOf(request), request.query.since);
+    const answer = await pull(database, callerOf(request), request.query.since);
     return reply.type('application/json').send(answer);
   });
 }

@@ -38,6 +38,7 @@ export async function startTestServer(options: StageOptions & { webFolder?: stri
     stop,
     close,
     logs: () => lines.join(''),
+    database: () => running.database,
     db: () => running.database.db,
   };
 }

@@ -1,10 +1,19 @@
+import { once } from 'node:events';
 import { type IncomingMessage } from 'node:http';
 import { Agent, request } from 'node:https';
-import { buffer } from 'node:stream/consumers';
-import { promisify } from 'node:util';
-import { brotliDecompress, gunzip } from 'node:zlib';
+import { pipeline } from 'node:stream/promises';
+import { createBrotliDecompress, createGunzip } from 'node:zlib';
 
-const DECODERS = { br: promisify(brotliDecompress), gzip: promisify(gunzip) };
+const DECODERS = { br: createBrotliDecompress, gzip: createGunzip };
+
+/** The body, decoded as it arrives, as a browser does. */
+async function contentOf(answer: IncomingMessage) {
+  const chunks: Buffer[] = [];
+  const decoder = DECODERS[answer.headers['content-encoding']]?.({ chunkSize: 64 * 1024 });
+  (decoder ?? answer).on('data', (chunk) => chunks.push(chunk));
+  await Promise.all([once(decoder ?? answer, 'end'), decoder && pipeline(answer, decoder)]);
+  return Buffer.concat(chunks);
+}
 
 /**
  * A `fetch` that trusts one certificate and no other, with every check on; Node's own can be given
@@ -28,9 +37,7 @@ export function trustingFetch(ca: string, agentOptions = {}) {
         .on('error', reject)
         .end(bytes ?? undefined);
     });
-    const raw = await buffer(answer);
-    const decode = raw.length > 0 && DECODERS[answer.headers['content-encoding']];
-    const content = decode ? await decode(raw) : raw;
+    const content = await contentOf(answer);
     const response = new Response(content.length > 0 ? content : null, {
       status: answer.statusCode,
       headers: answer.headers as Record<string, string>,
