@@ -3,10 +3,13 @@ import { once } from 'node:events';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { connect as connectPlain } from 'node:net';
 import path from 'node:path';
-import { connect, getCiphers } from 'node:tls';
+import { Duplex } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { connect, createServer, getCiphers } from 'node:tls';
 import { DAY } from '../src/durations';
 import { keyFingerprint } from '../src/tls/certificate';
 import { keepLocalCertificate, localCertificateFiles } from '../src/tls/local-certificate';
+import { keepBuffersSmall } from '../src/tls/small-buffers';
 import { issueCertificate } from './support/certificate';
 import { closingAfterEach, folderForAll, serverForAll, until } from './support/suite';
 import { startTestServer } from './support/test-server';
@@ -59,6 +62,37 @@ describe('the listener', () => {
     socket.write('GET /health HTTP/1.1\r\nHost: localhost\r\n\r\n');
     await new Promise((resolve) => socket.on('close', resolve));
     expect(answer).not.toContain('HTTP');
+  });
+
+  test('takes a hello that comes in pieces, and outlives those that never come whole', async () => {
+    for (const bytes of ['', '\x16\x03']) {
+      for (const leave of ['end', 'resetAndDestroy']) {
+        const socket = connectPlain(portOf(server), '127.0.0.1').resume();
+        await once(socket, 'connect');
+        socket.write(bytes, () => socket[leave]());
+        await once(socket, 'close');
+      }
+    }
+    const line = connectPlain({ port: portOf(server), host: '127.0.0.1', noDelay: true });
+    const socket = new Duplex({
+      read() {},
+      async write(bytes, _, done) {
+        for (const byte of bytes) await nextTurn(line.write(Buffer.of(byte)));
+        done();
+      },
+    });
+    line.on('data', (bytes) => socket.push(bytes));
+    const protocol = await handshake(server, { socket });
+    line.on('error', () => {}).destroy();
+    expect(protocol).toBe('TLSv1.3');
+  });
+
+  test('drops a connection that stays silent', async () => {
+    const quick = createServer();
+    keepBuffersSmall(quick, 1);
+    await once(quick.listen(0, '127.0.0.1'), 'listening');
+    const socket = connectPlain(quick.address().port, '127.0.0.1').resume();
+    expect(await once(socket, 'close').finally(() => quick.close())).toEqual([false]);
   });
 
   test("does not serve the API on the web app's http port", async () => {

@@ -2,16 +2,19 @@ import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { type Server } from 'node:http';
 import { type Socket } from 'node:net';
+import { Server as TlsServer } from 'node:tls';
 import { onLoopback, type Binding } from '../addresses';
 import { ApiError } from '../api-error';
 import { DAY, MINUTE, SECOND } from '../durations';
 import { messageOf, OperatorError } from '../operator-error';
 import { type Settings } from '../settings';
 import { tlsOptions, type Certificate } from '../tls/certificate';
+import { keepBuffersSmall } from '../tls/small-buffers';
 import { answerFailure, answerUnreadable } from './failures';
 import { loggerOptions, type LogStream } from './log';
 
 const SMALL_BODY_BYTES = 16 * 1024;
+const HANDSHAKE_LIMIT = 20 * SECOND;
 const SHUTDOWN_GRACE = 10 * SECOND;
 
 /**
@@ -52,7 +55,7 @@ export function createListener(
 ): FastifyInstance {
   const secure = url.protocol === 'https:';
   const app = Fastify({
-    ...(secure && { https: { ...tlsOptions(certificate), handshakeTimeout: 20 * SECOND } }),
+    ...(secure && { https: { ...tlsOptions(certificate), handshakeTimeout: HANDSHAKE_LIMIT } }),
     logger: loggerOptions(settings.logLevel, logStream),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
@@ -90,6 +93,7 @@ export function createListener(
     answerFailure(new ApiError('not_found'), request, reply),
   );
 
+  if (app.server instanceof TlsServer) keepBuffersSmall(app.server, HANDSHAKE_LIMIT);
   const drain = drainer(app.server);
   app.addHook('preClose', async () => drain());
   return app;
