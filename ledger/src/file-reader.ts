@@ -2,7 +2,7 @@ import { compareText, dayOf, lastAllowedDay, shiftDay } from './dates';
 import { FILE_FORMAT, FILE_LISTS, FILE_VERSION } from './file-format';
 import { MAX_FILE_BYTES, MAX_RECORDS } from './limits';
 import { OLDEST } from './merge';
-import { pacer } from './pace';
+import { pacer, slicesOf } from './pace';
 import { MAX_RECORD_CHARACTERS } from './protocol';
 import { FIRST_PERIOD_ID, SETTINGS_ID, type Kind, type LiveRecord } from './records';
 import { Refusal } from './refusal';
@@ -26,15 +26,24 @@ export function checkFileSize(bytes: number): void {
   if (bytes > MAX_FILE_BYTES) throw new Refusal('fileTooLarge');
 }
 
-function parseDocument(bytes: Uint8Array): Fields {
-  checkFileSize(bytes.length);
-  let text: string;
-  try {
-    // `stream` holds back a character cut in half, so that such a file reads as cut off.
-    text = new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw new Refusal('fileNotText');
+/** In slices, since a phone's decoder is written in JavaScript. */
+async function textOf(bytes: Uint8Array): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pause = pacer();
+  const parts: string[] = [];
+  for (const slice of slicesOf(bytes)) {
+    await pause();
+    try {
+      // `stream` also holds back a last character cut in half, so such a file reads as cut off.
+      parts.push(decoder.decode(slice, { stream: true }));
+    } catch {
+      throw new Refusal('fileNotText');
+    }
   }
+  return parts.join('');
+}
+
+function parseDocument(text: string): Fields {
   if (!/\S/.test(text)) throw new Refusal('fileEmpty');
   let document: unknown;
   try {
@@ -104,7 +113,8 @@ function readPeriods(list: unknown[]): LiveRecord[] {
 
 /** Checks a whole ledger file and gives its records, or throws a refusal that names the fault. */
 export async function readLedgerFile(bytes: Uint8Array, today: string): Promise<LiveRecord[]> {
-  const document = parseDocument(bytes);
+  checkFileSize(bytes.length);
+  const document = parseDocument(await textOf(bytes));
   const lists = Object.entries(FILE_LISTS).map(([name, kind]) => {
     const list: unknown = document[name];
     if (!Array.isArray(list)) throw new Refusal('valueInvalid', name);

@@ -1,4 +1,5 @@
 const SLICE_MS = 12;
+const SLICE_BYTES = 16 * 1024;
 
 /**
  * Long work awaits the returned function between steps. It gives the screen a turn once a slice
@@ -11,4 +12,9 @@ export function pacer(): () => Promise<void> {
     await new Promise<void>((resume) => setTimeout(resume, 0));
     began = performance.now();
   };
+}
+
+/** Steps for work on many bytes. */
+export function* slicesOf(bytes: Uint8Array): Generator<Uint8Array> {
+  for (let at = 0; at < bytes.length; at += SLICE_BYTES) yield bytes.subarray(at, at + SLICE_BYTES);
 }

@@ -74,6 +74,13 @@ test.each([
   expect(ledgerOf(await readFile(file))).toEqual(ledgerOf(await readFile(text)));
 });
 
+test('letters of several bytes survive wherever a long file is sliced', async () => {
+  const note = 'é€🙂'.repeat(600);
+  const notes = Array.from({ length: 60 }, (_, n) => transaction(`t${n}`, { note }));
+  const records = await readFile(`\ufeff${fileOf(ledgerWith(...notes))}`);
+  expect(records.filter((record) => record.note === note)).toHaveLength(60);
+});
+
 test('a record with no stamp is the oldest', async () => {
   const records = await readFile(changed((file) => delete file.people[0].updatedAt));
   expect(records.find(({ id }) => id === 'p').updatedAt).toBe(OLDEST);

@@ -1,5 +1,6 @@
 import { type ServerErrorCode } from '@tithe/ledger/protocol';
 import { ApiError, isServerCode } from './api-error';
+import { byteBody } from './byte-body';
 
 const TIME_LIMIT_MS = 30_000;
 
@@ -78,7 +79,7 @@ function requestOf({ method, token, json, gzip }: Call<unknown>): RequestInit {
   if (token) headers.authorization = `Bearer ${token}`;
   if (json) headers['content-type'] = 'application/json';
   if (gzip) headers['content-type'] = 'application/gzip';
-  const body = json ? JSON.stringify(json) : (gzip as BodyInit | undefined);
+  const body = json ? JSON.stringify(json) : gzip && byteBody(gzip);
   // The API never redirects a call, and following one could carry the body to plain HTTP.
   return { method, headers, body, redirect: 'error', credentials: 'omit' };
 }

@@ -1,0 +1,1 @@
+export const byteBody = (bytes: Uint8Array): BodyInit => bytes as BodyInit;
