@@ -1,5 +1,6 @@
 import { compareText } from './dates';
 import { buildDay, type Day, type Entry } from './days';
+import { joined } from './lists';
 import {
   type LedgerRecord,
   type LiveRecord,
@@ -131,12 +132,12 @@ export function ledgerOf(records: readonly LedgerRecord[]): Ledger {
 
 /** Newest first. */
 export function transactionsOf(ledger: Ledger): Transaction[] {
-  return ledger.days.flatMap((day) => day.transactions);
+  return joined(ledger.days.map((day) => day.transactions));
 }
 
 /** Newest first. */
 export function paymentsOf(ledger: Ledger): Payment[] {
-  return ledger.days.flatMap((day) => day.payments);
+  return joined(ledger.days.map((day) => day.payments));
 }
 
 export function recordsOf(ledger: Ledger): LiveRecord[] {
@@ -151,24 +152,23 @@ export function recordsOf(ledger: Ledger): LiveRecord[] {
   );
 }
 
-function findEntry<E extends Entry>(
-  ledger: Ledger,
-  id: string,
-  listOf: (day: Day) => readonly E[],
-): E | undefined {
-  for (const day of ledger.days) {
-    for (const entry of listOf(day)) if (entry.id === id) return entry;
+/** Finds by id, and remembers the last answer: an open form asks again at every key. */
+function entryFinder<E extends Entry>(listOf: (day: Day) => readonly E[]) {
+  const last = new WeakMap<readonly Day[], { id: string; entry: E | undefined }>();
+  function search(days: readonly Day[], id: string): E | undefined {
+    for (const day of days) {
+      for (const entry of listOf(day)) if (entry.id === id) return entry;
+    }
+    return undefined;
   }
-  return undefined;
+  return ({ days }: Ledger, id: string): E | undefined => {
+    if (last.get(days)?.id !== id) last.set(days, { id, entry: search(days, id) });
+    return last.get(days)?.entry;
+  };
 }
 
-export function findTransaction(ledger: Ledger, id: string): Transaction | undefined {
-  return findEntry(ledger, id, (day) => day.transactions);
-}
-
-export function findPayment(ledger: Ledger, id: string): Payment | undefined {
-  return findEntry(ledger, id, (day) => day.payments);
-}
+export const findTransaction = entryFinder((day) => day.transactions);
+export const findPayment = entryFinder((day) => day.payments);
 
 export type Counts = Record<
   'transactions' | 'people' | 'pledges' | 'payments' | 'reminders',

@@ -1,6 +1,7 @@
 import { DIRECTION_MARKS } from './money';
 
-const PLAIN = /^[ -~]*$/;
+/** Text that folding would leave as it is: ASCII, Hebrew letters, and Russian ones but ё. */
+const PLAIN = /^[ -~א-תа-я]*$/;
 /** Latin accents, then Hebrew points and cantillation; Hebrew punctuation is not among them. */
 const MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;
 const VARIANTS: Record<string, string> = {

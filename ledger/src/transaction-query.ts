@@ -1,5 +1,5 @@
 import { monthOf } from './dates';
-import { inRange, signedAmount, type DayRange } from './days';
+import { inRange, signedAmount, type Day, type DayRange } from './days';
 import { type Ledger } from './ledger';
 import { type Method, type Transaction, type TransactionType } from './records';
 import { fold, wordsOf } from './search';
@@ -25,29 +25,44 @@ export interface TransactionGroup {
   netMinor: number;
 }
 
-const foldedNotes = new WeakMap<Transaction, string>();
+const foldedByDay = new WeakMap<Day, string[]>();
 
-function foldedNote(transaction: Transaction): string {
-  if (!transaction.note) return '';
-  let folded = foldedNotes.get(transaction);
-  if (folded === undefined) foldedNotes.set(transaction, (folded = fold(transaction.note)));
-  return folded;
+function foldedNotes(day: Day): string[] {
+  let notes = foldedByDay.get(day);
+  if (!notes) foldedByDay.set(day, (notes = day.transactions.map(({ note }) => fold(note ?? ''))));
+  return notes;
 }
 
-/** Each word may be in the note or in the category's name. */
-function textTest(text: string, nameOf: (category: string) => string) {
+/** A day's transactions in which each word is in the note or in the category's name. */
+function textFilter(text: string, nameOf: (category: string) => string) {
   const words = wordsOf(text);
   const leftByCategory = new Map<string | undefined, string[]>([[undefined, words]]);
-  return (transaction: Transaction): boolean => {
-    const { category } = transaction;
-    let left = leftByCategory.get(category);
-    if (!left) {
-      const name = fold(nameOf(category ?? ''));
-      leftByCategory.set(category, (left = words.filter((word) => !name.includes(word))));
-    }
-    for (const word of left) if (!foldedNote(transaction).includes(word)) return false;
-    return true;
+  return (day: Day): readonly Transaction[] => {
+    if (words.length === 0) return day.transactions;
+    const notes = foldedNotes(day);
+    return day.transactions.filter(({ category }, index) => {
+      let left = leftByCategory.get(category);
+      if (!left) {
+        const name = fold(nameOf(category ?? ''));
+        leftByCategory.set(category, (left = words.filter((word) => !name.includes(word))));
+      }
+      for (const word of left) if (!notes[index]?.includes(word)) return false;
+      return true;
+    });
   };
+}
+
+/** Equal amounts keep their order. Packing each with its place spares a call per comparison. */
+function sortedByAmount(transactions: Transaction[], largestFirst: boolean): Transaction[] {
+  const count = transactions.length;
+  const keys = new Float64Array(count);
+  if (largestFirst) transactions.reverse();
+  transactions.forEach(({ amountMinor }, place) => (keys[place] = amountMinor * count + place));
+  keys.sort();
+  const rising = transactions.map(
+    (_, rank) => transactions[(keys[rank] ?? 0) % count] as Transaction,
+  );
+  return largestFirst ? rising.reverse() : rising;
 }
 
 export function queryTransactions(
@@ -57,16 +72,16 @@ export function queryTransactions(
 ): TransactionGroup[] {
   const { type, method, category, sort } = query;
   const byAmount = sort === 'largest' || sort === 'smallest';
-  const hasText = textTest(query.text, nameOf);
+  const withText = textFilter(query.text, nameOf);
   const groups: TransactionGroup[] = [];
   let group: TransactionGroup | undefined;
 
   for (const day of days) {
     if (!inRange(day.date, query)) continue;
     const month = byAmount ? undefined : monthOf(day.date);
-    for (const entry of day.transactions) {
+    for (const entry of withText(day)) {
       if ((type && entry.type !== type) || (method && entry.method !== method)) continue;
-      if ((category && entry.category !== category) || !hasText(entry)) continue;
+      if (category && entry.category !== category) continue;
       if (!group || group.month !== month) {
         groups.push((group = { month, transactions: [], netMinor: 0 }));
       }
@@ -75,9 +90,8 @@ export function queryTransactions(
     }
   }
 
-  if (byAmount) {
-    const sign = sort === 'largest' ? -1 : 1;
-    group?.transactions.sort((a, b) => sign * (a.amountMinor - b.amountMinor));
+  if (byAmount && group) {
+    group.transactions = sortedByAmount(group.transactions, sort === 'largest');
   } else if (sort === 'oldest') {
     for (const { transactions } of groups.reverse()) transactions.reverse();
   }

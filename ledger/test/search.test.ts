@@ -1,6 +1,8 @@
+import fc from 'fast-check';
 import { categoriesOf } from '../src/categories';
+import { MAX_AMOUNT_MINOR } from '../src/limits';
 import { queryPeople } from '../src/people';
-import { matches, wordsOf } from '../src/search';
+import { fold, matches, wordsOf } from '../src/search';
 import { queryTransactions } from '../src/transaction-query';
 import cases from './fixtures/search.json';
 import { ledgerWith, payment, person, pledge, transaction } from './support/records';
@@ -24,6 +26,32 @@ inEachZone(() => {
 test("a phone's curly apostrophe and a decomposed й match their plain forms", () => {
   expect(matches(wordsOf("l'ecole"), 'L’École')).toBe(true);
   expect(matches(wordsOf('мои\u0306'), 'МОЙ')).toBe(true);
+});
+
+test('a letter folds the same alone and beside an accented one', () => {
+  for (let code = 0x20; code < 0x600; code++) {
+    const letter = String.fromCharCode(code);
+    expect(`${fold(letter)} e`).toBe(fold(`${letter} é`));
+  }
+});
+
+test('sorting by amount keeps every row, with equal amounts newest first', () => {
+  const amount = fc.oneof(
+    fc.constantFrom(1, 2, MAX_AMOUNT_MINOR),
+    fc.integer({ min: 1, max: 1e9 }),
+  );
+  fc.assert(
+    fc.property(fc.array(amount, { size: 'large' }), (amounts) => {
+      const rows = amounts.map((amountMinor, n) =>
+        transaction(`t${n}`, { amountMinor, createdAt: 1e6 - n }),
+      );
+      for (const [sort, sign] of Object.entries({ smallest: 1, largest: -1 })) {
+        const sorted = [...rows].sort((a, b) => sign * (a.amountMinor - b.amountMinor));
+        expect(found(ledgerWith(...rows), { sort })).toEqual(sorted.map(({ id }) => id));
+      }
+    }),
+    { seed: 7 },
+  );
 });
 
 describe('transactions', () => {
