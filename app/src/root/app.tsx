@@ -19,6 +19,7 @@ void preventAutoHideAsync();
 /** What the first screen did not wait for. */
 async function loadTheRest(): Promise<void> {
   await Promise.all([loadFeatures(), loadLedger()]);
+  await ledgerStore.prepare();
   // Stray pages only take room; the next start tries again.
   await ledgerStore.sweep().catch(() => undefined);
 }

@@ -2,7 +2,7 @@ import { recordsOf } from '@tithe/ledger/ledger';
 import { MAX_RECORDS } from '@tithe/ledger/limits';
 import { keyOf, removal } from '@tithe/ledger/records';
 import { editCommit, restoreCommit } from '@/helpers/storage/commits';
-import { HEAD_KEY, PAGE_PREFIX } from '@/helpers/storage/head';
+import { HEAD_KEY, PAGE_PREFIX, STORE_VERSION } from '@/helpers/storage/head';
 import { LedgerStore } from '@/helpers/storage/ledger-store';
 import { salvage, setAside } from '@/helpers/storage/recovery';
 import { seal, unseal } from '@/helpers/storage/seal';
@@ -136,6 +136,19 @@ test('two stores on one storage keep all of each other’s edits', async () => {
   for (const store of stores) expect(await store.read(({ ledger }) => ledger.size)).toBe(42);
 });
 
+test('an edit that comes while the pages are being indexed finds each record once', async () => {
+  const storage = await filled(many(20_000));
+  const [store, otherTab] = [storeOn(storage), storeOn(storage)];
+  await store.load();
+  const preparing = store.prepare();
+  await edit(otherTab, transaction('t19000', { amountMinor: 2000 }));
+  await edit(store, transaction('t19000', { amountMinor: 3000 }), removal(transaction('t10')));
+  await preparing;
+  await edit(store, transaction('t19001', { amountMinor: 2000 }));
+  expect(await otherTab.read(({ ledger }) => ledger.size)).toBe(20_001);
+  expect((await otherTab.peek()).figures.tithable).toBe(20_002 * 1000);
+});
+
 test('the record past the limit is refused, while edits and deletions go on', async () => {
   const store = storeOn(await filled(many(MAX_RECORDS - 2)));
   await expect(edit(store, person('p'))).rejects.toThrow('ledgerFull');
@@ -173,7 +186,7 @@ describe('a ledger that cannot be read', () => {
   };
 
   test.each([
-    ['damaged', 'a changed digit', alter(undefined, (value) => value.replace(':1000,', ':9000,'))],
+    ['damaged', 'a changed digit', alter(undefined, (value) => value.replace(',1000,', ',9000,'))],
     ['damaged', 'a cut page', alter(undefined, (value) => value.slice(0, 999))],
     ['damaged', 'a missing page', (storage) => storage.values.delete(pageKeys(storage)[1])],
     ['damaged', 'an emptied head', alter(HEAD_KEY, () => '')],
@@ -181,7 +194,9 @@ describe('a ledger that cannot be read', () => {
     [
       'newer',
       'a later format',
-      alter(HEAD_KEY, (value) => seal(JSON.stringify({ ...unseal(value), version: 2 }))),
+      alter(HEAD_KEY, (value) =>
+        seal(JSON.stringify({ ...unseal(value), version: STORE_VERSION + 1 })),
+      ),
     ],
     ['I/O', 'a failing disk', (storage) => (storage.failReads = true)],
   ])('is %s with %s, and is not written to', async (message, _, spoil) => {

@@ -2,47 +2,78 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { currentFigures } from '@tithe/ledger/periods';
 import { editCommit } from '@/helpers/storage/commits';
+import { readHead, STORE_VERSION } from '@/helpers/storage/head';
 import { LedgerStore } from '@/helpers/storage/ledger-store';
 import { fileOf, transaction } from '../../../ledger/test/support/records';
-import { PhoneStorage } from '../doubles/phone-storage';
+import { Crash, PhoneStorage } from '../doubles/phone-storage';
 
-/** The samples were written by a released build. They never change; a new format adds its own. */
+/** The samples were written by released builds. They never change; a new format adds its own. */
 const sample = (name) => JSON.parse(readFileSync(path.join(__dirname, name), 'utf8'));
-const STORE = sample('fixtures/device-store-1.json');
 const FILE = sample('../../../ledger/test/fixtures/ledger-file-1.json');
 const NOW = Date.UTC(2027, 0, 7, 12);
 
-let storage, store;
-beforeEach(() => {
-  storage = new PhoneStorage(new Map(Object.entries(STORE)));
-  store = new LedgerStore(storage, () => NOW);
-});
-
-test('a version 1 device store opens whole', async () => {
-  expect((await store.peek()).figures).toMatchObject({ due: 130_11, remaining: 210_11 });
-  const { ledger, sync, unsent } = await store.read((held) => ({ ...held, unsent: held.unsent() }));
-  expect(JSON.parse(fileOf(ledger))).toEqual({
-    ...FILE,
-    settings: { ...FILE.settings, language: 'en' },
-  });
-  expect(currentFigures(ledger).remaining).toBe(210_11);
-  expect(sync).toEqual({
-    owner: '1b16685b-4b8f-4995-9a11-4577da08b7e4',
-    signIn: '5b815003ed5c760d',
+/** Each holds the sample file's ledger. These are the values that differ from one to the next. */
+const SAMPLES = [
+  {
+    version: 1,
     cursor: '1b16685b.axMj4hIb.11.0',
-  });
-  expect(unsent).toMatchObject([{ deleted: true }, { note: 'Not sent yet' }]);
+    id: '673317ab-83b9-405b-a91b-716fb516e1d4',
+    at: 1799228833538,
+  },
+  {
+    version: 2,
+    cursor: '4dfb38a5.DVKWbur7.11.0',
+    id: '9c3c8523-c85d-4c2d-8b97-202a91830fdf',
+    at: 1799231399587,
+  },
+];
+
+test('the present version has a sample', () => {
+  expect(SAMPLES.map(({ version }) => version)).toContain(STORE_VERSION);
 });
 
-test('it takes an edit and keeps its undo copy', async () => {
+describe.each(SAMPLES)('a version $version device store', ({ version, cursor, id, at }) => {
+  const stored = () =>
+    new PhoneStorage(new Map(Object.entries(sample(`fixtures/device-store-${version}.json`))));
+  const storeOn = (storage) => new LedgerStore(storage, () => NOW);
+  const remainingIn = (storage) =>
+    storeOn(storage).read(({ ledger }) => currentFigures(ledger).remaining);
   const income = transaction('later', { amountMinor: 100_00, currency: 'ILS' });
-  await store.commit((holdings) => editCommit(holdings, [income], NOW));
-  await store.sweep();
-  const again = new LedgerStore(storage.restart());
-  expect(await again.read(({ ledger }) => currentFigures(ledger).remaining)).toBe(230_11);
-  expect(await again.undoCopy()).toMatchObject([
-    { currency: 'EUR' },
-    { percentage: 10 },
-    { amountMinor: 70_00, note: 'Before the copy was opened' },
-  ]);
+  const addIncome = (storage) => storeOn(storage).commit((held) => editCommit(held, [income], NOW));
+
+  test('opens whole, and is not written to', async () => {
+    const storage = stored();
+    const store = storeOn(storage);
+    expect((await store.peek()).figures).toMatchObject({ due: 130_11, remaining: 210_11 });
+    const held = await store.read((holdings) => ({ ...holdings, unsent: holdings.unsent() }));
+    const [newest, ...older] = FILE.transactions;
+    expect(JSON.parse(fileOf(held.ledger))).toEqual({
+      ...FILE,
+      settings: { ...FILE.settings, language: 'en' },
+      transactions: [{ ...newest, id, createdAt: at, updatedAt: at }, ...older],
+    });
+    expect(held.sync).toMatchObject({ cursor, owner: expect.stringContaining(cursor.slice(0, 8)) });
+    expect(held.unsent).toMatchObject([{ deleted: true }, { note: 'Not sent yet' }]);
+    expect(storage.writes).toBe(0);
+  });
+
+  test('takes an edit in the present version, and keeps its undo copy', async () => {
+    const storage = stored();
+    await addIncome(storage);
+    await storeOn(storage).sweep();
+    expect((await readHead(storage)).version).toBe(STORE_VERSION);
+    expect(await remainingIn(storage)).toBe(230_11);
+    expect(await storeOn(storage).undoCopy()).toMatchObject([
+      { currency: 'EUR' },
+      { percentage: 10 },
+      { amountMinor: 70_00, note: 'Before the copy was opened' },
+    ]);
+  });
+
+  test.each([0, 1])('stays as it was if that edit crashes at write %i', async (crashAt) => {
+    const storage = Object.assign(stored(), { crashAt });
+    await expect(addIncome(storage)).rejects.toBeInstanceOf(Crash);
+    expect((await readHead(storage.restart())).version).toBe(version);
+    expect(await remainingIn(storage.restart())).toBe(210_11);
+  });
 });

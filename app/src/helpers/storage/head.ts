@@ -4,7 +4,8 @@ import { seal, unseal } from './seal';
 import { StorageFault } from './storage-fault';
 import { type SyncState } from './sync-state';
 
-export const STORE_VERSION = 1;
+/** Version 1 had no rows, so its pages read as they are. */
+export const STORE_VERSION = 2;
 export const HEAD_KEY = 'ledger:head';
 export const PAGE_PREFIX = 'ledger:page:';
 

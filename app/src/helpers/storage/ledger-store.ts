@@ -1,8 +1,17 @@
 import { dayOf } from '@tithe/ledger/dates';
 import { type Ledger } from '@tithe/ledger/ledger';
 import { overviewOf, type Overview } from '@tithe/ledger/overview';
+import { pacer } from '@tithe/ledger/pace';
 import { type LedgerRecord, type RecordRef } from '@tithe/ledger/records';
-import { blankHead, headEntry, keysInUse, pageKey, readHead, type Head } from './head';
+import {
+  blankHead,
+  headEntry,
+  keysInUse,
+  pageKey,
+  readHead,
+  STORE_VERSION,
+  type Head,
+} from './head';
 import { type KeyValue } from './key-value';
 import { PageIndex, RecordMap } from './page-index';
 import { PAGE_RECORDS, PageWriter, readPages, type Page } from './pages';
@@ -68,6 +77,12 @@ export class LedgerStore {
       await this.catchUp();
       this.publish();
     });
+  }
+
+  /** Does ahead of time, in slices, the indexing that the first edit would have to wait for. */
+  async prepare(): Promise<void> {
+    const pause = pacer();
+    while (this.index.indexOnePage()) await pause();
   }
 
   /** Looks at the stored records while no commit is under way. */
@@ -144,7 +159,7 @@ export class LedgerStore {
     // Pages without a head mean damage, so a new ledger's head goes first.
     if (!this.head) await this.storage.setMany([headEntry(before)]);
 
-    const head: Head = { ...before, sync: sync ?? before.sync };
+    const head: Head = { ...before, version: STORE_VERSION, sync: sync ?? before.sync };
     const pages = await this.writePages(new PageWriter(this.storage, head), put, replace);
     const next = this.index.preview(pages);
     head.pages = pages.map((page) => page.number);

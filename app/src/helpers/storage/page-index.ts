@@ -1,4 +1,5 @@
 import { EMPTY_LEDGER, withRecords, type Ledger } from '@tithe/ledger/ledger';
+import { joined } from '@tithe/ledger/lists';
 import { type Kind, type LedgerRecord, type RecordRef } from '@tithe/ledger/records';
 import { type Page } from './pages';
 
@@ -21,11 +22,12 @@ export class RecordMap<V> {
   }
 
   values(): V[] {
-    return [...this.kinds.values()].flatMap((values) => [...values.values()]);
+    return joined([...this.kinds.values()].map((values) => [...values.values()]));
   }
 }
 
-const recordsOn = (pages: readonly Page[]): LedgerRecord[] => pages.flatMap((page) => page.records);
+const recordsOn = (pages: readonly Page[]): LedgerRecord[] =>
+  joined(pages.map((page) => page.records));
 
 function without<T>(items: readonly T[], unwanted: readonly T[]): readonly T[] {
   if (items.length === 0 || unwanted.length === 0) return items;
@@ -37,16 +39,22 @@ function without<T>(items: readonly T[], unwanted: readonly T[]): readonly T[] {
 export class PageIndex {
   pages: readonly Page[] = [];
   ledger: Ledger = EMPTY_LEDGER;
-  /** Built at the first edit, as reading needs none. */
-  private homes: RecordMap<Page> | undefined;
+  private readonly homes = new RecordMap<Page>();
+  /** Pages whose records are not in `homes` yet: reading a ledger needs none. */
+  private readonly unindexed = new Set<Page>();
   private readonly unsentByPage = new WeakMap<Page, LedgerRecord[]>();
 
   pageOf(ref: RecordRef): Page | undefined {
-    if (!this.homes) {
-      this.homes = new RecordMap();
-      this.note(this.pages);
-    }
+    while (this.unindexed.size > 0) this.indexOnePage();
     return this.homes.get(ref);
+  }
+
+  /** False if none was left. */
+  indexOnePage(): boolean {
+    const [page] = this.unindexed;
+    if (!page) return false;
+    for (const record of page.records) this.homes.set(record, page);
+    return this.unindexed.delete(page);
   }
 
   /** Tombstones are found too. */
@@ -80,15 +88,10 @@ export class PageIndex {
       adopt: () => {
         this.pages = pages;
         this.ledger = ledger;
-        for (const record of before) this.homes?.delete(record);
-        this.note(come);
+        for (const page of gone) this.unindexed.delete(page);
+        for (const record of before) this.homes.delete(record);
+        for (const page of come) this.unindexed.add(page);
       },
     };
-  }
-
-  private note(pages: readonly Page[]): void {
-    const { homes } = this;
-    if (!homes) return;
-    for (const page of pages) for (const record of page.records) homes.set(record, page);
   }
 }

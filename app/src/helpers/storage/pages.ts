@@ -2,7 +2,8 @@ import { pacer } from '@tithe/ledger/pace';
 import { type LedgerRecord } from '@tithe/ledger/records';
 import { pageKey, type Head } from './head';
 import { type KeyValue } from './key-value';
-import { seal, unseal } from './seal';
+import { pageText, recordsOnPage } from './rows';
+import { seal } from './seal';
 
 export const PAGE_RECORDS = 250;
 /** At three bytes a character this is far below the 2 MB that Android can read back. */
@@ -31,7 +32,7 @@ export class PageWriter {
     const pages: Page[] = [];
     for (let at = 0; at < records.length; at += perPage) {
       const some = records.slice(at, at + perPage);
-      const json = JSON.stringify(some);
+      const json = pageText(some);
       if (json.length > PAGE_CHARACTERS && some.length > 1) {
         pages.push(...(await this.write(some, Math.ceil(some.length / 2))));
         continue;
@@ -56,12 +57,17 @@ export class PageWriter {
 export async function readPages(storage: KeyValue, head: Head, numbers: number[]): Promise<Page[]> {
   const pages: Page[] = [];
   const pause = pacer();
+  const keys = numbers.map((number) => pageKey(head, number));
+  const fetch = (at: number): Promise<(string | undefined)[]> =>
+    at < keys.length ? storage.getMany(keys.slice(at, at + PAGES_PER_CALL)) : Promise.resolve([]);
+  let coming = fetch(0);
   for (let at = 0; at < numbers.length; at += PAGES_PER_CALL) {
-    const some = numbers.slice(at, at + PAGES_PER_CALL);
-    const stored = await storage.getMany(some.map((number) => pageKey(head, number)));
-    for (const [index, number] of some.entries()) {
-      const records = unseal<LedgerRecord[]>(stored[index]);
-      pages.push({ key: pageKey(head, number), number, records });
+    const stored = await coming;
+    // Storage reads the next pages while these are parsed. A failure is met at the next turn.
+    coming = fetch(at + PAGES_PER_CALL);
+    coming.catch(() => undefined);
+    for (const [index, number] of numbers.slice(at, at + PAGES_PER_CALL).entries()) {
+      pages.push({ key: pageKey(head, number), number, records: recordsOnPage(stored[index]) });
       await pause();
     }
   }

@@ -4,7 +4,7 @@ import { blankHead, HEAD_KEY, headEntry, PAGE_PREFIX, pageKey, readHead } from '
 import { type KeyValue } from './key-value';
 import { LEDGER_LOCK } from './ledger-store';
 import { RecordMap } from './page-index';
-import { unseal } from './seal';
+import { recordsOnPage } from './rows';
 
 /** The records on the pages that are still sound. It writes nothing. */
 export async function salvage(storage: KeyValue): Promise<LedgerRecord[]> {
@@ -16,7 +16,7 @@ export async function salvage(storage: KeyValue): Promise<LedgerRecord[]> {
   for (const key of keys) {
     const records = await storage
       .getMany([key])
-      .then(([stored]) => unseal<LedgerRecord[]>(stored))
+      .then(([stored]) => recordsOnPage(stored))
       .catch(() => []);
     for (const record of records)
       if (supersedes(record, found.get(record))) found.set(record, record);
