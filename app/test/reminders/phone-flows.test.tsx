@@ -79,6 +79,8 @@ beforeEach(async () => {
   setClock('2027-01-06T12:00');
   await start();
   await app.onboard();
+  // The first launch compiles the app, which can take minutes.
+  setClock('2027-01-06T12:00');
 });
 
 afterEach(() => {
@@ -171,7 +173,7 @@ test('a refusal keeps the reminder, and granting it later schedules it', async (
   phone.rejects = () => false;
   app.library.fireEvent.press(await app.screen.findByRole('button', { name: 'Try now' }));
   await expectWaiting('2027-01-07T18:00');
-  await until(() => expect(app.screen.queryByTestId('alerts-failed')).toBeNull());
+  await until(() => expect(!!app.screen.queryByTestId('alerts-failed')).toBe(false));
 });
 
 test('the schedule follows the language, the time zone and an erase', async () => {
@@ -227,7 +229,7 @@ test('an alert missed with the phone off is listed, and an unreadable ledger can
   expect(phone.shown).toEqual([]);
   await app.tap('tab-home', 'tab-reminders');
   await app.find('upcoming-2027-01-20T09:00');
-  await until(() => expect(app.screen.queryByTestId('fell-due-2027-01-07T09:00')).toBeNull());
+  await until(() => expect(!!app.screen.queryByTestId('fell-due-2027-01-07T09:00')).toBe(false));
 });
 
 test('the last of a full list asks for the app to be opened', async () => {

@@ -66,7 +66,8 @@ export async function launchApp() {
     async save() {
       const button = await find('save');
       fireEvent.press(button);
-      await waitFor(() => expect(screen.queryAllByTestId('save')).not.toContain(button));
+      // Not `toContain`, which would print the whole tree at each try.
+      await waitFor(() => expect(screen.queryAllByTestId('save').includes(button)).toBe(false));
     },
     textOf(node): string {
       return typeof node === 'string' ? node : node.children.map(app.textOf).join('');
