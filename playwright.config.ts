@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 /** Runs against the production build in dist/, which `npm test` makes first. */
@@ -5,7 +6,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '50%',
+  // A percentage would count cores that this process may not use.
+  workers: Math.ceil(availableParallelism() / 2),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
