@@ -18,6 +18,9 @@ const DEFAULTS: Partial<Record<Kind, Fields>> = {
 /** Derived or device-only values, which a ledger never takes from a file. */
 const NOT_TAKEN = new Set(['language', 'paidMinor', 'label', 'localNotificationId', '__proto__']);
 
+/** A local time as editors respell it: with a space for the T, or with seconds of zero. */
+const SPELLED_TIME = /^(.{10})[T ](.{5})(:00)?$/;
+
 const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -71,6 +74,9 @@ function toRecord(kind: Kind, raw: unknown, path: string, id?: unknown): LiveRec
   }
   fields.kind = kind;
   fields.id = id ?? fields.id;
+  if (kind === 'reminder' && typeof raw.fireAt === 'string') {
+    fields.fireAt = raw.fireAt.replace(SPELLED_TIME, '$1T$2');
+  }
   if (kind === 'pledge') fields.deferred ??= raw.label === 'time_debt';
 
   const record = checkRecord(fields);

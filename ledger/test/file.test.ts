@@ -69,6 +69,7 @@ test.each([
     'stale derived fields',
     changed((file) => Object.assign(file.pledges[0], { paidMinor: 1, label: 'paid' })),
   ],
+  ['a space in a time', text.replace('2027-02-01T09:00', '2027-02-01 09:00:00')],
   ['ISO timestamps', changed((file) => (file.people[0].updatedAt = new Date(5).toISOString()))],
 ])('with %s it opens the same', async (_, file) => {
   expect(ledgerOf(await readFile(file))).toEqual(ledgerOf(await readFile(text)));

@@ -44,7 +44,7 @@ export const faults = {
     fileTooLarge: 'The file is larger than the limit of {{megabytes}} MB.',
     fileEmpty: 'The file is empty.',
     fileNotText: 'This is not a ledger file, or it was not saved as UTF-8 text.',
-    fileCutOff: 'The file is cut off or damaged.',
+    fileCutOff: 'The file is cut off or damaged. If it was edited, it is no longer valid JSON.',
     fileForeign: 'This is not a Tithe Tracking ledger file.',
     fileNewer: 'The file was saved by a newer version of the app. Update the app to open it.',
   } satisfies Record<RefusalCode, string>,

@@ -50,7 +50,8 @@ export const faults: French<typeof english> = {
     fileTooLarge: 'Le fichier dépasse la limite de {{megabytes}} Mo.',
     fileEmpty: 'Le fichier est vide.',
     fileNotText: 'Ce n’est pas un fichier de registre, ou il n’a pas été enregistré en UTF-8.',
-    fileCutOff: 'Le fichier est tronqué ou endommagé.',
+    fileCutOff:
+      'Le fichier est tronqué ou endommagé. S’il a été modifié, ce n’est plus du JSON valide.',
     fileForeign: 'Ce n’est pas un fichier de registre Tithe Tracking.',
     fileNewer:
       'Le fichier vient d’une version plus récente de l’application. Mettez-la à jour pour l’ouvrir.',

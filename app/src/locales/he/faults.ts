@@ -44,7 +44,7 @@ export const faults: Hebrew<typeof english> = {
     fileTooLarge: 'הקובץ גדול מהמגבלה של {{megabytes}} מגה־בייט.',
     fileEmpty: 'הקובץ ריק.',
     fileNotText: 'זה אינו קובץ פנקס, או שהוא לא נשמר בקידוד UTF-8.',
-    fileCutOff: 'הקובץ קטוע או פגום.',
+    fileCutOff: 'הקובץ קטוע או פגום. אם נערך, הוא כבר אינו JSON תקין.',
     fileForeign: 'זה אינו קובץ פנקס של האפליקציה.',
     fileNewer: 'הקובץ נשמר בגרסה חדשה יותר של האפליקציה. יש לעדכן אותה כדי לפתוח אותו.',
   },

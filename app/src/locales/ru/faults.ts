@@ -45,7 +45,7 @@ export const faults: Russian<typeof english> = {
     fileTooLarge: 'Файл больше предела в {{megabytes}} МБ.',
     fileEmpty: 'Файл пуст.',
     fileNotText: 'Это не файл с записями, или он сохранён не в кодировке UTF-8.',
-    fileCutOff: 'Файл обрезан или повреждён.',
+    fileCutOff: 'Файл обрезан или повреждён. Если его правили, это больше не корректный JSON.',
     fileForeign: 'Это не файл Tithe Tracking.',
     fileNewer: 'Файл сохранён более новой версией приложения. Обновите приложение.',
   },
