@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { MAX_FILE_BYTES } from '@tithe/ledger/limits';
 import {
   addPerson,
   addTransaction,
@@ -67,6 +68,20 @@ test('a bad file is refused with its cause, in the user’s language, and change
     await tap(page, 'cancel');
   }
   expect((await savedCopy(page)).transactions).toHaveLength(1);
+});
+
+test('a file past the size limit is refused without being read', async ({ page }, testInfo) => {
+  const file = testInfo.outputPath('ledger.json');
+  writeFileSync(file, example);
+  truncateSync(file, MAX_FILE_BYTES + 1);
+  await page.goto('/');
+  await page.evaluate(() => {
+    Blob.prototype.arrayBuffer = () => Promise.reject(new Error('The file was read'));
+  });
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'welcome-open-copy');
+  await (await chooser).setFiles(file);
+  await expect(byId(page, 'form-error')).toContainText('100 MB');
 });
 
 test('two tabs lose nothing of each other’s', async ({ page, context }) => {

@@ -8,7 +8,6 @@ const mockNetwork = { connected: true, settings: undefined, listeners: [], fetch
 jest.mock('@/helpers/config', () => ({
   config: { apiUrl: 'https://api.test', googleSignIn: true, version: '1', storeBuild: false },
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo/fetch', () => ({ fetch: (...call) => mockNetwork.fetch(...call) }));
 jest.mock('expo-linking', () => ({ getLinkingURL: () => null, addEventListener: () => undefined }));
 jest.mock('expo-web-browser', () => ({
@@ -31,7 +30,14 @@ function setConnected(isConnected: boolean) {
 /** Puts the stand-in behind the app's own API client. */
 function serve(cloud: StandInServer) {
   const device = cloud.connect();
+  const backups = [];
+  const listed = () => backups.map((_, id) => ({ id: String(id), createdAt: Date.now() }));
   const routes = {
+    '/backups': (_query, body) => {
+      if (!body) return { backups: listed() };
+      backups.push(body);
+      return listed().at(-1);
+    },
     '/auth/google/ticket': () => ({ idToken: 'id-token' }),
     '/auth/google': () => ({ token: 'token', userId: 'user', email: 'giver@example.com' }),
     '/sync/push': (_query, body) => device.push(JSON.parse(body).records),
@@ -40,8 +46,9 @@ function serve(cloud: StandInServer) {
   mockNetwork.fetch = async (address: string, { body }) => {
     if (!mockNetwork.connected) throw new TypeError('Network request failed');
     const [path, query] = address.slice(API.length).split('?');
+    const arrayBuffer = async () => backups[path.split('/')[2]].buffer;
     const text = JSON.stringify((await routes[path]?.(query, body)) ?? {});
-    return { ok: true, status: 200, text: async () => text };
+    return { ok: true, status: 200, text: async () => text, arrayBuffer };
   };
 }
 
@@ -84,4 +91,22 @@ test('a phone merges, keeps an offline entry across a restart, sends it, and sig
   expect(amounts()).toEqual([1000_00, 500_00, 70_00]);
   await app.tap('sign-out-clear');
   await app.find('continue-without-account');
+});
+
+test('a phone backs up by itself once premium, and restores that backup', async () => {
+  serve(new StandInServer());
+  const app = await launchApp();
+  await app.onboard();
+  await app.addIncome('500');
+  await app.tap('open-wallet', 'upgrade', 'buy-monthly');
+  await app.find('wallet-total');
+  await app.tap('back', 'tab-settings', 'sign-in', 'merge-with-cloud');
+  await app.expectText('back-up-now', 'Last backup');
+
+  await app.addIncome('70');
+  await app.expectText('tithe-due', '€57.00');
+  await app.tap('tab-settings', 'open-backups', 'restore-backup', 'confirm');
+  await app.expectText('notice', 'Backup restored');
+  await app.tap('back', 'tab-home');
+  await app.expectText('tithe-due', '€50.00');
 });
