@@ -23,7 +23,8 @@ export type StackRoutes = {
   Periods: undefined;
   PeriodForm: { id?: string } | undefined;
   ReminderForm: { id?: string; pledgeId?: string } | undefined;
-  DuePledges: { day: string };
+  /** With no `day`: today. */
+  DuePledges: { day?: string } | undefined;
   Wallet: undefined;
   Statistics: undefined;
   Paywall: undefined;

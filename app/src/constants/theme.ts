@@ -10,7 +10,7 @@ const shared = {
   onBrandWash: '#FFFFFF24',
   onBrandDanger: '#FFD2CE',
   progress: '#8FC7A8',
-  scrim: '#00000073',
+  amber: '#FFB020',
   chartIncome: '#4CAF50',
   chartExpense: '#F44336',
   chartGiven: '#2196F3',
@@ -20,6 +20,7 @@ const shared = {
 const light = {
   ...shared,
   accent: '#2F4F3F',
+  scrim: '#00000073',
   page: '#F2F2F7',
   card: '#FFFFFF',
   border: '#E5E5EA',
@@ -41,6 +42,7 @@ export type Tone = keyof Palette;
 const dark: Palette = {
   ...shared,
   accent: '#8FC7A8',
+  scrim: '#000000A6',
   page: '#1C1C1E',
   card: '#2C2C2E',
   border: '#3A3A3C',
@@ -79,8 +81,21 @@ export const space = { xs: 4, s: 8, m: 12, gutter: 16, group: 20, xl: 28 };
 export const radius = { card: 30, button: 25, chip: 20, pill: 12 };
 export const shadow = { card: '0 2px 8px #00000014', raised: '0 6px 18px #00000040' };
 export const size = { target: 44, round: 48, disc: 50, tile: 40 };
-/** From `wide` on there is a side rail, two columns, and forms open in a drawer. */
-export const width = { wide: 900, column: 720, columns: 1100, drawer: 460, sheet: 480, rail: 240 };
+export const width = {
+  /** Below it, rows drop their icons. */
+  cramped: 280,
+  /** Below it, nothing floats over the content. */
+  tight: 360,
+  /** From it on there is a side rail, two columns, and forms open in a drawer. */
+  wide: 900,
+  column: 720,
+  columns: 1100,
+  drawer: 460,
+  sheet: 480,
+  rail: 240,
+};
+/** Below `short`, what can scroll is not pinned. */
+export const height = { short: 400 };
 
 export const type = {
   hero: { size: 36, weight: '700' },

@@ -17,11 +17,11 @@ import { useTask, type Task } from './use-task';
 
 const { t } = i18n;
 
-/** "12 transactions", "3 people" and so on. */
+/** "12 transactions", "3 people" and so on, for each kind that there is some of. */
 export function countLines(counts: Counts): string[] {
-  return (Object.keys(counts) as (keyof Counts)[]).map((kind) =>
-    t(`count.${kind}`, { count: counts[kind] }),
-  );
+  return (Object.keys(counts) as (keyof Counts)[])
+    .filter((kind) => counts[kind] > 0)
+    .map((kind) => t(`count.${kind}`, { count: counts[kind] }));
 }
 
 function contentsOf(ledger: Ledger): string[] {
@@ -32,7 +32,9 @@ function contentsOf(ledger: Ledger): string[] {
     currency: ledger.settings?.currency ?? '',
   });
   return [
-    t('copy.holds', { list: countLines(countsOf(ledger)).join(', ') }),
+    t('copy.holds', {
+      list: countLines(countsOf(ledger)).join(', ') || t('count.transactions', { count: 0 }),
+    }),
     t(remaining < 0 ? 'copy.surplus' : 'copy.remaining', { amount }),
   ];
 }

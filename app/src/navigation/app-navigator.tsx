@@ -1,20 +1,22 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { type StackRoutes } from '@/constants/routes';
 import { navigator, openWaitingRoute } from '@/helpers/navigator';
 import { useDirection } from '@/hooks/use-language';
 import { usePalette } from '@/hooks/use-palette';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
 import { useLedgerState } from '@/state/ledger';
-import { deferredScreen } from './deferred';
-import { linking } from './linking';
+import { stateAtStart } from './addresses';
+import { deferred, deferredScreen } from './deferred';
 import { screenLayout } from './screen-frame';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const BrowserControls = deferred((features) => features.BrowserControls);
 
 const screens = (...names: (keyof StackRoutes)[]): ReactElement[] =>
   names.map((name) => <Stack.Screen key={name} name={name} component={deferredScreen(name)} />);
@@ -53,13 +55,14 @@ const PUBLIC = screens('DeleteAccount', 'Privacy');
 export function AppNavigator(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const wide = useWide();
+  const { wide } = useRoom();
   const hasLedger = useLedgerState((state) => state.overview !== undefined);
+  const [initialState] = useState(() => (Platform.OS === 'web' ? stateAtStart() : undefined));
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
   return (
     <NavigationContainer
       ref={navigator}
-      linking={linking}
+      initialState={initialState}
       direction={useDirection()}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
@@ -83,6 +86,7 @@ export function AppNavigator(): ReactElement {
         )}
         {PUBLIC}
       </Stack.Navigator>
+      <BrowserControls />
     </NavigationContainer>
   );
 }

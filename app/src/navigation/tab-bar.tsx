@@ -1,14 +1,14 @@
 import { type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/core/icon';
 import { Tap } from '@/components/core/tap';
 import { Text } from '@/components/core/text';
 import { type TabRoutes } from '@/constants/routes';
 import { radius, space, type, wash, width } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
 
 const ICONS = {
   Home: 'home',
@@ -18,11 +18,16 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 
+const NARROWEST = 320;
+
 /** A bar at the bottom, or a rail at the start of a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const wide = useWide();
+  const room = useRoom();
+  const { wide } = room;
+  // Five labels share one line, so they grow only as far as the window lets them.
+  const most = wide ? undefined : (type.tab.size * room.width) / NARROWEST;
   const frame = wide
     ? [styles.rail, { paddingTop: insets.top + space.group }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -54,12 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View style={!wide && [styles.bubble, ground]}>
                 <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
               </View>
-              <Text
-                variant={wide ? 'row' : 'tab'}
-                tone={tone}
-                allowFontScaling={wide}
-                style={!wide && styles.fixed}
-              >
+              <Text variant={wide ? 'row' : 'tab'} tone={tone} most={most}>
                 {t(`tab.${name}`)}
               </Text>
             </Tap>
@@ -71,12 +71,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1 },
+  // On the web it comes before the screens, for the keyboard, and is drawn under them.
+  bar: { borderTopWidth: 1, ...Platform.select({ web: { order: 1 } }) },
   row: { flexDirection: 'row', paddingHorizontal: 2 },
   barTab: { flexGrow: 1, flexShrink: 0, alignItems: 'center', gap: 2, paddingVertical: space.s },
   bubble: { paddingHorizontal: space.m, paddingVertical: 3, borderRadius: radius.chip },
-  // Five labels share one line, so they keep their size, as in the systems' own bars.
-  fixed: { fontSize: type.tab.size },
   rail: { minWidth: width.rail, borderEndWidth: 1, paddingHorizontal: space.m, gap: space.group },
   name: { paddingHorizontal: space.gutter },
   column: { gap: space.xs },

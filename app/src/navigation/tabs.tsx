@@ -1,8 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { type TabRoutes } from '@/constants/routes';
 import { useDirection } from '@/hooks/use-language';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
 import { Home } from '@/views/home/home';
 import { deferred, deferredScreen } from './deferred';
 import { screenLayout } from './screen-frame';
@@ -19,7 +20,7 @@ const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />
 
 export function Tabs(): ReactElement {
   const start = useDirection() === 'rtl' ? 'right' : 'left';
-  const tabBarPosition = useWide() ? start : 'bottom';
+  const tabBarPosition = useRoom().wide ? start : Platform.OS === 'web' ? 'top' : 'bottom';
   return (
     <Tab.Navigator
       tabBar={tabBar}

@@ -9,24 +9,21 @@ import { Button } from '@/components/ui/button';
 import { Chip, ChipChoice } from '@/components/ui/chips';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { Benefit, WelcomePage } from '@/components/ui/welcome-page';
-import { LANGUAGE_OPTIONS } from '@/constants/languages';
 import { radius, space } from '@/constants/theme';
 import { deviceCurrency } from '@/helpers/i18n/device-locale';
 import { notifyFault } from '@/helpers/notices';
 import { useOpenCopy } from '@/hooks/use-copies';
-import { useLanguage } from '@/hooks/use-language';
 import { usePalette } from '@/hooks/use-palette';
 import { useTask } from '@/hooks/use-task';
 import { useAccount } from '@/state/account';
 import { beginLedger } from '@/state/onboarding';
-import { usePreferences } from '@/state/preferences';
 import { DeletionNotice } from './account/deletion-notice';
+import { LanguageChoice } from './account/language-choice';
 import { SignInButton } from './account/sign-in-button';
 
 export function Onboarding(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const language = useLanguage();
   const { onBrandWash } = usePalette();
   const [currency, setCurrency] = useState(deviceCurrency);
   const [percentage, setPercentage] = useState<Percentage>(10);
@@ -45,14 +42,7 @@ export function Onboarding(): ReactElement {
   return (
     <WelcomePage title={t('common.appName')} subtitle={t('welcome.subtitle')}>
       <DeletionNotice />
-      <ChipChoice
-        onBrand
-        fill
-        label={t('settings.language')}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={(picked) => void usePreferences.update({ language: picked }).catch(notifyFault)}
-      />
+      <LanguageChoice onBrand />
       <View style={[styles.choices, { borderColor: onBrandWash }]}>
         <View style={styles.line}>
           <Text tone="onBrand">{t('settings.currency')}</Text>

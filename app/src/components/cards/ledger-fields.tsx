@@ -13,17 +13,13 @@ import { useLedger, useUncounted } from '@/hooks/use-ledger';
 import { ChoiceField, PickField } from '../form/choice-field';
 import { DateField } from '../form/date-field';
 import { TextField } from '../form/text-field';
-import { type Option } from '../ui/chips';
+import { type Option, optionsOf } from '../ui/chips';
 
 /** Fields that several of the ledger's forms share. */
 
 export function MethodField(field: FieldProps<Method>): ReactElement {
   const { t } = useTranslation();
-  const options = METHODS.map((value) => ({
-    value,
-    label: t(`method.${value}`),
-    testID: `method-${value}`,
-  }));
+  const options = optionsOf(METHODS, 'method', (value) => t(`method.${value}`));
   return <ChoiceField label={t('field.method')} options={options} {...field} />;
 }
 
@@ -70,19 +66,10 @@ export function PersonField({ value, onChange, error }: FieldProps<PersonChoice>
 
 export function usePercentageOptions(): Option<Percentage>[] {
   const format = useFormat();
-  return PERCENTAGES.map((value) => ({
-    value,
-    label: format.percent(value),
-    testID: `percentage-${value}`,
-  }));
+  return optionsOf(PERCENTAGES, 'percentage', (value) => format.percent(value));
 }
 
 export function useCurrencyOptions(): () => Option<string>[] {
   const language = useLanguage();
-  return () =>
-    CURRENCIES.map((value) => ({
-      value,
-      label: currencyName(value, language),
-      testID: `currency-${value}`,
-    }));
+  return () => optionsOf(CURRENCIES, 'currency', (value) => currencyName(value, language));
 }

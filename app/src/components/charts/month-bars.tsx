@@ -5,7 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { space, wash } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { usePalette } from '@/hooks/use-palette';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
 import { Text } from '../core/text';
 import { FLOWS, type Flows } from './flow-lines';
 import { Mirrored } from './mirrored';
@@ -15,6 +15,7 @@ const HEIGHT = 160;
 const STUB = 3;
 /** On a phone, more months than this have room for their number only. */
 const NAMED_MONTHS = 6;
+const LABEL_SIZE = 14;
 
 function Bars({ flows, top, grey }: { flows: Flows; top: number; grey?: boolean }): ReactElement {
   const palette = usePalette();
@@ -50,7 +51,7 @@ interface Props {
 export function MonthBars({ months, chosen, onChoose }: Props): ReactElement {
   const format = useFormat();
   const palette = usePalette();
-  const named = useWide() || months.length <= NAMED_MONTHS;
+  const named = useRoom().wide || months.length <= NAMED_MONTHS;
   const top = Math.max(...months.flatMap((month) => FLOWS.map(({ name }) => month[name])));
   const marked = months.length > 1 ? chosen : undefined;
   return (
@@ -68,7 +69,7 @@ export function MonthBars({ months, chosen, onChoose }: Props): ReactElement {
             testID={`bars-${month}`}
           >
             <Bars flows={flows} top={top} />
-            <Text variant="tab" align="center" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="tab" align="center" numberOfLines={1} most={LABEL_SIZE}>
               {format.local(month, named ? 'MMM' : 'M')}
             </Text>
           </Pressable>

@@ -54,7 +54,7 @@ export function Disc({ colour, icon, letter, size = sizes.disc }: DiscProps): Re
       {icon ? (
         <Icon name={icon} tone="onBrand" size={Math.round(size * 0.46)} />
       ) : (
-        <Text variant="section" tone="onBrand" allowFontScaling={false}>
+        <Text variant="section" tone="onBrand" most={size / 2}>
           {letter}
         </Text>
       )}

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, width } from '@/constants/theme';
+import { size, space, type, width } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
 import { RoundButton } from '../ui/round-button';
-import { fontOf, Text } from './text';
+import { sizeToFit, Text } from './text';
 
 /** Room under the content for a floating button. */
 const FLOATING_ROOM = 96;
-const NARROW = 360;
+/** A title is large already and stays on screen, so it grows less than other text. */
+const TITLE_GROWTH = 1.3;
+const LONG_TITLE = 32;
 
 export interface PageProps {
   title: string;
@@ -21,6 +23,7 @@ export interface PageProps {
   actions?: ReactNode;
   /** Stays under the title while the content scrolls. */
   sticky?: ReactNode;
+  /** The main button. It floats, or joins the title where it would be in the way. */
   floating?: ReactNode;
   /** Pinned to the bottom. */
   footer?: ReactNode;
@@ -44,16 +47,32 @@ function ExitButton({ exit }: { exit: 'back' | 'close' }): ReactElement {
   return <RoundButton icon={icon} label={t(`common.${exit}`)} onPress={leave} testID={exit} />;
 }
 
+function Title({ title, exit, buttons }: PageProps & { buttons: number }): ReactElement {
+  const room = useRoom();
+  const variant = exit ? 'heading' : 'title';
+  const usual = type[title.length > LONG_TITLE ? 'body' : variant].size;
+  const small = room.width < width.tight && title.length <= LONG_TITLE;
+  const left = room.width - 2 * space.gutter - buttons * (size.round + space.m);
+  const grown = (small ? usual - 4 : usual) * Math.min(room.scale, TITLE_GROWTH);
+  const most = Math.max(type.body.size, Math.min(grown, sizeToFit(title, left)));
+  return (
+    <Text variant={variant} heading={1} most={most} style={styles.title}>
+      {title}
+    </Text>
+  );
+}
+
 /** A screen: a large title over content that scrolls, clear of the system's bars. */
 export function Page(props: PageProps): ReactElement {
-  const { title, exit, actions, sticky, floating, footer, list, columns, children } = props;
+  const { exit, actions, sticky, floating, footer, list, columns, children } = props;
   const insets = useSafeAreaInsets();
-  const narrow = useWindowDimensions().width < NARROW;
+  const { floats } = useRoom();
   const backgroundColor = usePalette().page;
   const column = [styles.column, { maxWidth: columns ? width.columns : width.column }];
-  const paddingBottom = floating ? FLOATING_ROOM : space.xl + (exit && !footer ? insets.bottom : 0);
+  const underEnd = space.xl + (exit && !footer ? insets.bottom : 0);
+  const paddingBottom = floating && floats ? FLOATING_ROOM : underEnd;
   const sides = Math.max(insets.left, insets.right);
-  const variant = exit ? 'heading' : 'title';
+  const buttons = [exit, actions, !floats && floating].filter(Boolean).length;
   return (
     <View
       role="main"
@@ -62,21 +81,16 @@ export function Page(props: PageProps): ReactElement {
       <View style={[column, styles.head]}>
         <View style={styles.titleRow}>
           {exit === 'back' && <ExitButton exit={exit} />}
-          <Text
-            variant={variant}
-            heading={1}
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-            style={[styles.title, narrow && fontOf(variant, exit ? 20 : 28)]}
-          >
-            {title}
-          </Text>
+          <Title {...props} buttons={buttons} />
           {actions}
+          {!floats && floating}
           {exit === 'close' && <ExitButton exit={exit} />}
         </View>
         {sticky}
       </View>
       <View style={styles.page}>
+        {/* First, so that a keyboard or a screen reader need not pass a long list to reach it. */}
+        {floats && floating && <View style={styles.floating}>{floating}</View>}
         {list ? (
           <View style={[column, styles.page]}>{children}</View>
         ) : (
@@ -88,7 +102,6 @@ export function Page(props: PageProps): ReactElement {
             {children}
           </ScrollView>
         )}
-        {floating && <View style={styles.floating}>{floating}</View>}
       </View>
       {footer}
     </View>
@@ -97,7 +110,7 @@ export function Page(props: PageProps): ReactElement {
 
 /** Its children side by side in a wide window, and stacked in a narrow one. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
-  const wide = useWide();
+  const { wide } = useRoom();
   return (
     <View style={[styles.stack, wide && styles.sideBySide]}>
       {Children.map(children, (child) => (
@@ -119,7 +132,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: 52 },
   title: { flex: 1 },
   content: { paddingHorizontal: space.gutter, paddingTop: space.s, gap: space.group },
-  floating: { position: 'absolute', end: space.gutter, bottom: space.gutter },
+  floating: { position: 'absolute', zIndex: 1, end: space.gutter, bottom: space.gutter },
   stack: { gap: space.group },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   half: { flex: 1, minWidth: 0 },

@@ -12,10 +12,28 @@ const ALIGNMENTS = {
   center: 'center',
 } as Record<'start' | 'end' | 'center', TextStyle['textAlign']>;
 
-/** In rem on the web, so that text follows the browser's text size as it does a phone's. */
-export function fontOf(variant: Variant, size: number = type[variant].size): TextStyle {
-  const fontSize = web ? (`${size / 16}rem` as unknown as number) : size;
-  return { fontSize, fontWeight: type[variant].weight };
+/** A bold letter's width, as a share of the font size. */
+const LETTER_WIDTH = 0.6;
+
+/** The largest font size at which no word or amount of a text is wider than `room`. */
+export function sizeToFit(text: string, room: number): number {
+  const letters = Math.max(1, ...text.split(' ').map((word) => word.length));
+  return Math.floor(room / (letters * LETTER_WIDTH));
+}
+
+/** A font that follows the phone's or the browser's text size, up to `most` points. */
+export function fontOf(
+  variant: Variant,
+  most?: number,
+): { font: TextStyle; maxFontSizeMultiplier?: number } {
+  const { weight: fontWeight, size: usual } = type[variant];
+  if (web) {
+    const rem = `${usual / 16}rem`;
+    const fontSize = (most ? `min(${rem}, ${most}px)` : rem) as unknown as number;
+    return { font: { fontSize, fontWeight } };
+  }
+  const fontSize = Math.min(usual, most ?? usual);
+  return { font: { fontSize, fontWeight }, maxFontSizeMultiplier: most && most / fontSize };
 }
 
 interface Props extends TextProps {
@@ -24,6 +42,8 @@ interface Props extends TextProps {
   align?: keyof typeof ALIGNMENTS;
   /** Makes it a heading of that level. */
   heading?: 1 | 2 | 3;
+  /** The largest font size that it has room for. */
+  most?: number;
 }
 
 export function Text({
@@ -31,16 +51,19 @@ export function Text({
   tone = 'text',
   align = 'start',
   heading,
+  most,
   style,
   ...rest
 }: Props): ReactElement {
   const color = usePalette()[tone];
+  const { font, ...scaling } = fontOf(variant, most);
   return (
     <NativeText
+      {...scaling}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       style={[
-        fontOf(variant),
-        { color, textAlign: ALIGNMENTS[align], flexShrink: 1, maxWidth: '100%' },
+        font,
+        { color, textAlign: ALIGNMENTS[align], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         style,
       ]}
       {...rest}

@@ -11,6 +11,7 @@ interface ChoiceProps<V> extends FieldProps<V> {
   label: string;
   options: readonly Option<V>[];
   hint?: string;
+  fill?: boolean;
 }
 
 /** One of a few, as chips. */

@@ -3,7 +3,7 @@ import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { useFormat } from '@/hooks/use-format';
+import { useLanguage } from '@/hooks/use-language';
 import { usePalette } from '@/hooks/use-palette';
 import { Tap } from '../core/tap';
 import { Text } from '../core/text';
@@ -11,32 +11,26 @@ import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
 
 const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
-/** A day with no change of clocks anywhere, on which to show a bare time. */
-const PLAIN_DAY = '2001-01-10';
 
 export interface DateControlProps {
   label: string;
   mode: 'date' | 'time';
   value: string;
+  /** The value as a whole local time. */
+  local: string;
+  /** The value in the app's language. */
+  shown: string;
   onChange(value: string): void;
   testID?: string;
 }
 
 /** The system's picker: Android's dialog, or iOS's calendar in a sheet. */
-export function DateControl({
-  label,
-  mode,
-  value,
-  onChange,
-  testID,
-}: DateControlProps): ReactElement {
+export function DateControl(props: DateControlProps): ReactElement {
+  const { label, mode, value, local, shown, onChange, testID } = props;
   const { t } = useTranslation();
-  const format = useFormat();
+  const language = useLanguage();
   const { accent } = usePalette();
   const [pending, setPending] = useState<Date>();
-  const local = mode === 'date' ? `${value}T12:00` : `${PLAIN_DAY}T${value}`;
-  const shown =
-    value === '' ? t('common.none') : format.local(local, mode === 'date' ? 'll' : 'LT');
 
   const accept = (date: Date): void => {
     setPending(undefined);
@@ -45,7 +39,7 @@ export function DateControl({
   const open = (): void => {
     const date = value === '' ? new Date() : moment(local).toDate();
     if (Platform.OS === 'ios') return setPending(date);
-    const is24Hour = format.language !== 'en';
+    const is24Hour = language !== 'en';
     DateTimePickerAndroid.open({
       value: date,
       mode,
@@ -76,7 +70,7 @@ export function DateControl({
             value={pending}
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
-            locale={format.language}
+            locale={language}
             accentColor={accent}
             onValueChange={(_, picked) => setPending(picked)}
             style={{ alignSelf: 'center' }}

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     columnGap: space.m,
   },
   label: { paddingVertical: space.m },
-  remark: { paddingBottom: space.s },
+  remark: { paddingTop: space.xs, paddingBottom: space.s },
 });

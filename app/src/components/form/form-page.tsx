@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, space, width } from '@/constants/theme';
 import { type Editor, type Removal } from '@/hooks/use-editor';
 import { usePalette } from '@/hooks/use-palette';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
+import { Card } from '../core/card';
 import { Page } from '../core/page';
 import { Text } from '../core/text';
 import { Button } from '../ui/button';
 import { FigureLine, type Figure } from '../ui/figure-line';
 import { RoundButton } from '../ui/round-button';
-import { FormActions } from './field-row';
+import { FieldError, FormActions } from './field-row';
 
 /** How much of the form stays in view above an error that is scrolled to. */
 const ABOVE_ERROR = 140;
@@ -27,19 +28,25 @@ interface Props {
   children: ReactNode;
 }
 
-function Dock({ editor, figure }: Pick<Props, 'editor' | 'figure'>): ReactElement {
+interface DockProps {
+  save(): void;
+  failure?: string;
+  figure?: Figure;
+}
+
+function Dock({ save, failure, figure }: DockProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = usePalette().brand;
   const paddingBottom = useSafeAreaInsets().bottom + space.gutter;
   return (
     <View style={[styles.dock, { backgroundColor, paddingBottom }]}>
-      {editor.failure !== undefined && (
+      {failure !== undefined && (
         <Text role="alert" aria-live="polite" tone="onBrandDanger" testID="form-error">
-          {editor.failure}
+          {failure}
         </Text>
       )}
       {figure && <FigureLine {...figure} strong onBrand testID="live-figure" />}
-      <Button title={t('common.save')} look="white" onPress={editor.save} testID="save" />
+      <Button title={t('common.save')} look="white" onPress={save} testID="save" />
     </View>
   );
 }
@@ -48,7 +55,7 @@ function Dock({ editor, figure }: Pick<Props, 'editor' | 'figure'>): ReactElemen
 export function FormPage({ title, editor, figure, removal, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const wide = useWide();
+  const { wide, short } = useRoom();
   const { scrim } = usePalette();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -90,11 +97,19 @@ export function FormPage({ title, editor, figure, removal, children }: Props): R
           exit="close"
           actions={remove}
           list
-          footer={<Dock editor={editor} figure={figure} />}
+          footer={<Dock save={editor.save} {...(!short && { failure: editor.failure, figure })} />}
         >
           <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
             <View ref={content} collapsable={false} style={styles.fields}>
-              <FormActions value={{ submit: editor.save, reveal }}>{children}</FormActions>
+              <FormActions value={{ submit: editor.save, reveal }}>
+                {short && <FieldError error={editor.failure} />}
+                {children}
+              </FormActions>
+              {short && figure && (
+                <Card padded>
+                  <FigureLine {...figure} strong testID="live-figure" />
+                </Card>
+              )}
             </View>
           </ScrollView>
         </Page>

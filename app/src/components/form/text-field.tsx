@@ -1,17 +1,23 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
+import { space, type, width } from '@/constants/theme';
 import { type FieldProps } from '@/hooks/use-field';
 import { useFormat } from '@/hooks/use-format';
-import { Text } from '../core/text';
+import { useRoom } from '@/hooks/use-room';
+import { sizeToFit, Text } from '../core/text';
 import { Input, type InputProps } from '../ui/input';
 import { FieldError, FieldRow, FormActions } from './field-row';
+
+/** What the page's and the card's padding take from the form's width. */
+const MARGINS = 4 * space.gutter;
+const LEAST_WIDTH = 120;
 
 type Props = FieldProps<string> & Omit<InputProps, 'value' | 'onChange'> & { hint?: string };
 
 /** With `multiline`, the value has the row's whole width, under its label. */
 export function TextField({ label, onChange, error, hint, ...rest }: Props): ReactElement {
   const { submit } = useContext(FormActions);
+  const least = LEAST_WIDTH * useRoom().scale;
   return (
     <FieldRow label={label} error={error} hint={hint}>
       <Input
@@ -20,7 +26,8 @@ export function TextField({ label, onChange, error, hint, ...rest }: Props): Rea
         aria-invalid={error !== undefined}
         onChangeText={onChange}
         onSubmitEditing={rest.multiline ? undefined : submit}
-        style={rest.multiline ? styles.paragraph : styles.value}
+        blurOnSubmit={false}
+        style={rest.multiline ? styles.paragraph : [styles.value, { width: least }]}
         {...rest}
       />
     </FieldRow>
@@ -37,6 +44,7 @@ export function AmountField({
 }: FieldProps<string> & Pick<InputProps, 'label' | 'autoFocus'>): ReactElement {
   const { submit } = useContext(FormActions);
   const { currency } = useFormat();
+  const room = Math.min(useRoom().width, width.drawer) - MARGINS;
   return (
     <View style={styles.amount}>
       <Text variant="caption" tone="muted" align="center">
@@ -44,7 +52,8 @@ export function AmountField({
       </Text>
       <Input
         label={label}
-        variant={value.length > 11 ? 'heading' : 'hero'}
+        variant="hero"
+        most={Math.max(type.body.size, sizeToFit(value.replaceAll(' ', '0'), room))}
         align="center"
         inputMode="decimal"
         placeholder="0"
@@ -54,16 +63,25 @@ export function AmountField({
         value={value}
         onChangeText={onChange}
         onSubmitEditing={submit}
+        blurOnSubmit={false}
         style={styles.digits}
         testID="amount"
       />
-      <FieldError error={error} />
+      <View style={styles.centred}>
+        <FieldError error={error} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexBasis: 120, width: 120, paddingHorizontal: space.xs },
+  value: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.s,
+    marginEnd: -space.s,
+  },
+  centred: { alignItems: 'center' },
   paragraph: {
     width: '100%',
     minHeight: 56,

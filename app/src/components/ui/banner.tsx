@@ -16,7 +16,7 @@ interface Props {
 
 /** A remark that stays on the page. */
 export function Banner({ text, tone = 'accent', icon, children, testID }: Props): ReactElement {
-  const backgroundColor = wash(usePalette()[tone]);
+  const backgroundColor = wash(usePalette()[tone === 'warning' ? 'amber' : tone]);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

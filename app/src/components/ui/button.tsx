@@ -24,6 +24,8 @@ interface Props {
   icon?: IconName;
   /** For use inside a row or a title. */
   small?: boolean;
+  /** Shares a row's width with the others in it. */
+  grow?: boolean;
   busy?: boolean;
   /** For screen readers, when the title alone does not say enough. */
   label?: string;
@@ -35,6 +37,7 @@ export function Button({
   look = 'primary',
   icon,
   small,
+  grow,
   busy,
   ...rest
 }: Props): ReactElement {
@@ -43,7 +46,12 @@ export function Button({
   return (
     <Tap
       aria-busy={busy}
-      style={[styles.pill, small && styles.small, { backgroundColor: palette[fill] }]}
+      style={[
+        styles.pill,
+        small && styles.small,
+        grow && styles.grow,
+        { backgroundColor: palette[fill] },
+      ]}
       {...rest}
     >
       {busy ? (
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.s,
   },
+  grow: { flexGrow: 1 },
   small: { minHeight: 44, paddingHorizontal: space.gutter },
 });

@@ -12,6 +12,15 @@ export interface Option<V> {
   testID?: string;
 }
 
+/** An option for each value, with the test id `<group>-<value>`. */
+export function optionsOf<V extends string | number>(
+  values: readonly V[],
+  group: string,
+  labelOf: (value: V) => string,
+): Option<V>[] {
+  return values.map((value) => ({ value, label: labelOf(value), testID: `${group}-${value}` }));
+}
+
 interface ChipProps {
   title: string;
   onPress(): void;
@@ -80,10 +89,10 @@ export function ChipChoice<V>({
   fill,
 }: ChoiceProps<V>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.choice}>
-      {options.map((option) => (
+    <View role="radiogroup" aria-label={label} style={[styles.choice, fill && styles.whole]}>
+      {options.map((option, index) => (
         <Chip
-          key={option.label}
+          key={index}
           radio
           title={option.label}
           chosen={option.value === value}
@@ -119,7 +128,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: radius.chip,
   },
-  half: { flexGrow: 1, flexBasis: '40%' },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, minWidth: '47%' },
   chip: {
     minHeight: 38,
     borderRadius: radius.chip,

@@ -25,7 +25,7 @@ export function FigureLine({ label, value, strong, onBrand, testID }: Props): Re
       <Text variant={strong ? 'row' : 'body'} tone={strong ? main : muted}>
         {label}
       </Text>
-      <Text variant={strong ? 'section' : 'row'} tone={main} testID={testID}>
+      <Text variant={strong ? 'section' : 'row'} tone={main} style={styles.figure} testID={testID}>
         {value}
       </Text>
     </View>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: space.m,
   },
+  figure: { marginStart: 'auto' },
 });

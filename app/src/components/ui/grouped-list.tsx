@@ -1,12 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useReadingOrder } from '@/hooks/use-reading-order';
 import { Hairline, SectionTitle } from '../core/card';
 
 /** The list is handed this many more rows each time its end comes near, however many there are. */
 const WINDOW = 60;
+/** Marks a cell for `useReadingOrder`. */
+const CELL = { dataSet: { cell: true } };
 
 export interface ListSection<Item> {
   key: string;
@@ -63,6 +66,7 @@ export function GroupedList<Item>({
   const [reach, setReach] = useState({ query, most: WINDOW });
   const most = reach.query === query ? reach.most : WINDOW;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const keepInOrder = useReadingOrder(list);
   const cells = cellsOf(sections, keyOf, most);
   return (
     <FlashList
@@ -72,21 +76,26 @@ export function GroupedList<Item>({
       getItemType={(cell) => ('section' in cell ? 'heading' : 'row')}
       renderItem={({ item: cell }) =>
         'section' in cell ? (
-          <View style={styles.heading}>
+          <View {...CELL} style={styles.heading}>
             {cell.section.heading && <SectionTitle {...cell.section.heading()} />}
           </View>
         ) : (
-          <View style={[{ backgroundColor }, cell.first && styles.first, cell.last && styles.last]}>
+          <View
+            {...CELL}
+            style={[{ backgroundColor }, cell.first && styles.first, cell.last && styles.last]}
+          >
             {!cell.first && <Hairline />}
             {renderRow(cell.item)}
           </View>
         )
       }
+      onCommitLayoutEffect={keepInOrder}
       onEndReached={() => cells.length >= most && setReach({ query, most: most + WINDOW })}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // On the web any scrolling counts as a drag, and would take the focus from a field.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={empty}

@@ -1,20 +1,20 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, shadow, space, type } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, shadow, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
-import { fontOf, Text } from '../core/text';
+import { useRoom } from '@/hooks/use-room';
+import { sizeToFit, Text } from '../core/text';
 
-/** What the page's and the card's padding and the action take from the window's width. */
-const MARGINS = 120;
-const WIDEST = 440;
-/** A bold digit's width, as a share of the font size. */
-const DIGIT_WIDTH = 0.58;
+/** What the page's and the card's padding take from the window's width. */
+const MARGINS = 2 * (space.gutter + space.group);
+/** The least that the card has inside it, as one of two columns. */
+const IN_A_COLUMN = 260;
 
 interface Props {
   label: string;
   amount: string;
   amountTestID?: string;
-  /** A button at the end of the amount. */
+  /** A button at the end of the label. */
   action?: ReactNode;
   children?: ReactNode;
 }
@@ -22,25 +22,20 @@ interface Props {
 /** The brand-green card with one large amount, which shrinks to stay on one line. */
 export function HeroCard({ label, amount, amountTestID, action, children }: Props): ReactElement {
   const backgroundColor = usePalette().brand;
-  const room = Math.min(useWindowDimensions().width, WIDEST) - MARGINS;
-  const size = Math.min(type.hero.size, Math.floor(room / (amount.length * DIGIT_WIDTH)));
+  const { width, wide, scale } = useRoom();
+  const most = sizeToFit(amount, wide ? IN_A_COLUMN * scale : width - MARGINS);
   return (
     <View style={[styles.card, { backgroundColor }]}>
-      <View style={styles.top}>
-        <View style={styles.figure}>
+      <View style={styles.figure}>
+        <View style={styles.top}>
           <Text variant="row" tone="onBrandMuted">
             {label}
           </Text>
-          <Text
-            tone="onBrand"
-            style={fontOf('hero', size)}
-            adjustsFontSizeToFit
-            testID={amountTestID}
-          >
-            {amount}
-          </Text>
+          {action}
         </View>
-        {action}
+        <Text variant="hero" tone="onBrand" most={most} testID={amountTestID}>
+          {amount}
+        </Text>
       </View>
       {children}
     </View>
@@ -49,6 +44,6 @@ export function HeroCard({ label, amount, amountTestID, action, children }: Prop
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, padding: space.group, gap: space.m, boxShadow: shadow.card },
-  top: { flexDirection: 'row', alignItems: 'center' },
-  figure: { flex: 1, gap: 2 },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', zIndex: 1 },
+  figure: { gap: 2 },
 });

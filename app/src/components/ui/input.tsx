@@ -9,6 +9,8 @@ export interface InputProps extends TextInputProps {
   label: string;
   variant?: Variant;
   align?: 'start' | 'end' | 'center';
+  /** The largest font size that it has room for. */
+  most?: number;
 }
 
 /** A borderless text input. Unlike text, an input's alignment does not flip by itself. */
@@ -16,19 +18,22 @@ export function Input({
   label,
   variant = 'body',
   align = 'start',
+  most,
   style,
   ...rest
 }: InputProps): ReactElement {
   const { text, muted } = usePalette();
   const atLeft = (align === 'start') === (useDirection() === 'ltr');
   const textAlign = align === 'center' ? align : atLeft ? 'left' : 'right';
+  const { font, ...scaling } = fontOf(variant, most);
   return (
     <TextInput
+      {...scaling}
       aria-label={label}
       placeholderTextColor={muted}
       autoComplete="off"
       style={[
-        fontOf(variant),
+        font,
         { color: text, textAlign, minHeight: size.target, minWidth: 0, borderRadius: radius.pill },
         style,
       ]}

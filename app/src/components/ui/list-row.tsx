@@ -1,8 +1,12 @@
 import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, type Tone } from '@/constants/theme';
+import { useRoom } from '@/hooks/use-room';
 import { Tap } from '../core/tap';
 import { Text } from '../core/text';
+
+/** The least room, at the usual text size, before what follows drops to its own line. */
+const LEAST = { title: 88, main: 180 };
 
 interface Props {
   /** A `Disc`. */
@@ -23,23 +27,27 @@ interface Props {
 /** A row of a list. The amount drops to its own line before anything is cut off. */
 export function ListRow(props: Props): ReactElement {
   const { lead, caption, title, amount, amountTone, details, action, onPress, testID } = props;
+  const { scale, cramped } = useRoom();
+  const main = [styles.main, { flexBasis: LEAST.main * scale }];
   const content = (
     <>
-      {lead}
+      {!cramped && lead}
       <View style={styles.body}>
+        {caption !== undefined && (
+          <Text variant="secondary" tone="muted">
+            {caption}
+          </Text>
+        )}
         <View style={styles.line}>
-          <View style={styles.words}>
-            {caption !== undefined && (
-              <Text variant="secondary" tone="muted">
-                {caption}
-              </Text>
-            )}
-            <Text variant="row" numberOfLines={2}>
-              {title}
-            </Text>
-          </View>
+          <Text
+            variant="row"
+            numberOfLines={cramped ? 4 : 2}
+            style={[styles.title, { flexBasis: LEAST.title * scale }]}
+          >
+            {title}
+          </Text>
           {amount !== undefined && (
-            <Text variant="amount" tone={amountTone}>
+            <Text variant="amount" tone={amountTone} style={styles.amount}>
               {amount}
             </Text>
           )}
@@ -51,11 +59,11 @@ export function ListRow(props: Props): ReactElement {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Tap onPress={onPress} style={styles.main} testID={testID}>
+        <Tap onPress={onPress} style={main} testID={testID}>
           {content}
         </Tap>
       ) : (
-        <View style={styles.main} testID={testID}>
+        <View style={main} testID={testID}>
           {content}
         </View>
       )}
@@ -69,7 +77,6 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
@@ -77,9 +84,16 @@ const styles = StyleSheet.create({
     paddingVertical: space.m,
     borderRadius: radius.chip,
   },
-  body: { flex: 1, minWidth: 0, gap: 6 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104, minWidth: 0, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  body: { flex: 1, minWidth: 0, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
+  title: { flexGrow: 1 },
+  amount: { marginStart: 'auto' },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: space.xs,
+  },
   action: { paddingEnd: space.gutter, paddingVertical: space.s },
 });

@@ -3,6 +3,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { shadow, size, type IconName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useRoom } from '@/hooks/use-room';
 import { Icon } from '../core/icon';
 import { Tap } from '../core/tap';
 
@@ -10,7 +11,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress(): void;
-  /** The screen's floating button. */
+  /** The screen's main button. */
   main?: boolean;
   testID?: string;
 }
@@ -19,11 +20,13 @@ const MAIN_SIZE = 60;
 
 export function RoundButton({ icon, main, ...rest }: Props): ReactElement {
   const palette = usePalette();
-  const across = main ? MAIN_SIZE : size.round;
+  const floats = useRoom().floats && main;
+  const across = floats ? MAIN_SIZE : size.round;
   const circle = { width: across, height: across, borderRadius: across / 2 };
-  const look = main
-    ? { backgroundColor: palette.accent, boxShadow: shadow.raised }
-    : { backgroundColor: palette.card, boxShadow: shadow.card };
+  const look = {
+    backgroundColor: main ? palette.accent : palette.card,
+    boxShadow: floats ? shadow.raised : shadow.card,
+  };
   return (
     <Tap style={[styles.centred, circle, look]} {...rest}>
       {!main && <BlurView intensity={12} style={[StyleSheet.absoluteFill, circle, styles.glass]} />}

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { radius, size, space, wash, type IconName } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+import { useRoom } from '@/hooks/use-room';
 import { Icon } from '../core/icon';
 import { Tap } from '../core/tap';
 import { Text } from '../core/text';
@@ -24,9 +25,10 @@ function Content({
 }: Common & { danger?: boolean; children?: ReactNode }): ReactElement {
   const tone = danger ? 'danger' : 'accent';
   const backgroundColor = wash(usePalette()[tone]);
+  const { cramped } = useRoom();
   return (
     <>
-      {icon && (
+      {icon && !cramped && (
         <View style={[styles.tile, { backgroundColor }]}>
           <Icon name={icon} tone={tone} size={20} />
         </View>

@@ -5,9 +5,10 @@ import { usePalette } from '@/hooks/use-palette';
 import type { SheetPanelProps } from './sheet-panel';
 
 export function SheetPanel({ head, children }: SheetPanelProps): ReactElement {
+  const { page, border } = usePalette();
   return (
     <View style={styles.layer}>
-      <View style={[styles.card, { backgroundColor: usePalette().page }]}>
+      <View style={[styles.card, { backgroundColor: page, borderColor: border }]}>
         {head}
         {children}
       </View>
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: width.sheet,
     maxHeight: '100%',
+    borderWidth: 1,
     borderRadius: radius.card,
     boxShadow: shadow.raised,
     overflow: 'hidden',

@@ -2,8 +2,10 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
+import { space, type } from '@/constants/theme';
+import { useOpenSheet } from '@/hooks/use-open-sheet';
 import { usePalette } from '@/hooks/use-palette';
+import { useRoom } from '@/hooks/use-room';
 import { Directed } from '../core/direction';
 import { Text } from '../core/text';
 import { RoundButton } from './round-button';
@@ -14,7 +16,7 @@ interface Props {
   onClose(): void;
   /** Stays under the title while the content scrolls. */
   sticky?: ReactNode;
-  /** Buttons, pinned under the content. */
+  /** Buttons, pinned under the content unless the window is short. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -23,12 +25,14 @@ interface Props {
 export function Sheet({ title, onClose, sticky, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = usePalette().scrim;
+  const { short } = useRoom();
   const screen = useContext(NavigationContext);
   useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
+  useOpenSheet(onClose);
 
   const head = (
     <View style={styles.head}>
-      <Text variant="section" heading={2} style={styles.title}>
+      <Text variant="section" heading={2} most={type.heading.size} style={styles.title}>
         {title}
       </Text>
       <RoundButton icon="close" label={t('common.close')} onPress={onClose} testID="close-sheet" />
@@ -52,8 +56,9 @@ export function Sheet({ title, onClose, sticky, footer, children }: Props): Reac
             contentContainerStyle={styles.content}
           >
             {children}
+            {short && footer}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !short && <View style={styles.footer}>{footer}</View>}
         </SheetPanel>
         <Pressable
           aria-hidden

@@ -8,6 +8,8 @@ import logo from '../../../assets/logo.png';
 import { Icon } from '../core/icon';
 import { Text } from '../core/text';
 
+const LARGEST_TITLE = 48;
+
 interface Props {
   title: string;
   subtitle: string;
@@ -30,7 +32,7 @@ export function WelcomePage({ title, subtitle, corner, children }: Props): React
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         <View style={styles.head}>
           <Image aria-hidden source={logo} style={[styles.logo, { borderColor: onBrandWash }]} />
-          <Text variant="title" tone="onBrand" align="center" heading={1}>
+          <Text variant="title" tone="onBrand" align="center" heading={1} most={LARGEST_TITLE}>
             {title}
           </Text>
           <Text tone="onBrandMuted" align="center">

@@ -11,6 +11,7 @@ import { updates } from './updates';
 
 /** All that the first screen can do without. On the web it is a second file, fetched after it. */
 
+export { BrowserControls } from '../browser/controls';
 export { AdBanner } from '@/views/premium/ad-banner';
 export { CrashScreen } from '@/views/premium/crash-screen';
 export { StorageTrouble } from '@/views/storage-trouble';

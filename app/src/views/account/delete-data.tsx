@@ -35,7 +35,7 @@ function SignInFirst({ userId }: { userId: string | undefined }): ReactElement {
 export function DeleteData(): ReactElement {
   const { t } = useTranslation();
   const { status, userId, email } = useAccount();
-  const counts = countsOf(useLedger());
+  const counts = countLines(countsOf(useLedger())).join('\n');
   const save = useSaveCopy();
   const arrived = useSync((sync) => sync.firstPullEnded);
   const inCloud = status === 'signedIn' || status === 'expired';
@@ -67,7 +67,7 @@ export function DeleteData(): ReactElement {
       {status === 'signedIn' && !arrived && <Banner tone="warning" text={t('sync.notArrived')} />}
       {status === 'deleted' && <Banner text={t('account.deletedBody')} />}
       <Topic title={t('account.deleteFromDevice')} testID="device-losses">
-        <Loss text={countLines(counts).join('\n')} />
+        {counts !== '' && <Loss text={counts} />}
         <Loss text={t('account.deleteDeviceRest')} />
       </Topic>
       {inCloud && <CloudLosses email={email} />}

@@ -4,16 +4,22 @@ import { ChipChoice } from '@/components/ui/chips';
 import { LANGUAGE_OPTIONS } from '@/constants/languages';
 import { notifyFault } from '@/helpers/notices';
 import { useLanguage } from '@/hooks/use-language';
+import { useLedgerState } from '@/state/ledger';
 import { usePreferences } from '@/state/preferences';
 
-/** For pages that a visitor reaches by a link, with no Settings at hand. */
-export function LanguageChoice(): ReactElement {
+/** For those who have no ledger yet, and so no Settings. */
+export function LanguageChoice({ onBrand }: { onBrand?: boolean }): ReactElement | null {
   const { t } = useTranslation();
+  const current = useLanguage();
+  const hasLedger = useLedgerState((state) => state.overview !== undefined);
+  if (hasLedger) return null;
   return (
     <ChipChoice
+      fill
+      onBrand={onBrand}
       label={t('settings.language')}
       options={LANGUAGE_OPTIONS}
-      value={useLanguage()}
+      value={current}
       onChange={(language) => void usePreferences.update({ language }).catch(notifyFault)}
     />
   );

@@ -6,7 +6,6 @@ import { Page } from '@/components/core/page';
 import { Text } from '@/components/core/text';
 import { Button } from '@/components/ui/button';
 import { config } from '@/helpers/config';
-import { useLedgerState } from '@/state/ledger';
 import { LanguageChoice } from './language-choice';
 import { Topic } from './points';
 
@@ -15,10 +14,9 @@ const TOPICS = ['device', 'cloud', 'transit', 'others', 'deletion'] as const;
 export function Privacy(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const visiting = useLedgerState((state) => state.overview === undefined);
   return (
     <Page title={t('settings.privacy')} exit="back">
-      {visiting && <LanguageChoice />}
+      <LanguageChoice />
       <Text>{t('account.privacyIntro')}</Text>
       {TOPICS.map((topic) => (
         <Topic key={topic} title={t(`account.${topic}PrivacyTitle`)} testID={`privacy-${topic}`}>

@@ -65,6 +65,7 @@ export function TypedConfirmation({ action, onConfirmed, obstacle }: Props): Rea
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={confirm.run}
+        blurOnSubmit={false}
         align="center"
         autoCapitalize="characters"
         autoCorrect={false}

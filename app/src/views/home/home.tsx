@@ -13,6 +13,7 @@ import { Chip } from '@/components/ui/chips';
 import { SettingRow } from '@/components/ui/setting-row';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useRoom } from '@/hooks/use-room';
 import { useLedgerState } from '@/state/ledger';
 import { useToday } from '@/state/today';
 import { AddMenu } from './add-menu';
@@ -34,19 +35,16 @@ export function Home({ foot }: { foot: ReactNode }): ReactElement | null {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
+  const { tight } = useRoom();
   const overview = useLedgerState((state) => state.overview);
   if (!overview) return null;
   const { figures, nextPledges, lastTransactions } = overview;
-  const since = (
-    <Chip
-      title={t('period.since', { day: format.day(figures.period.start) })}
-      onPress={() => navigation.navigate('Periods')}
-      testID="home-period"
-    />
-  );
+  const since = t('period.since', { day: format.day(figures.period.start) });
+  const periods = { onPress: () => navigation.navigate('Periods'), testID: 'home-period' };
+  const chip = !tight && <Chip title={since} {...periods} />;
 
   return (
-    <Page title={t('tab.Home')} actions={since} floating={<AddMenu />} footer={foot} columns>
+    <Page title={t('tab.Home')} actions={chip} floating={<AddMenu />} footer={foot} columns>
       <Columns>
         <>
           <TitheCard overview={overview} />
@@ -61,6 +59,11 @@ export function Home({ foot }: { foot: ReactNode }): ReactElement | null {
             </Banner>
           )}
           <Shortcuts />
+          {tight && (
+            <Group>
+              <SettingRow title={t('period.title')} value={since} {...periods} />
+            </Group>
+          )}
         </>
         <>
           <Section title={t('home.nextPledges')}>

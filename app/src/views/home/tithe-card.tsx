@@ -105,7 +105,7 @@ export function TitheCard({ overview }: { overview: Overview }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  eye: { alignItems: 'flex-end', justifyContent: 'center' },
+  eye: { alignItems: 'flex-end', justifyContent: 'center', marginVertical: -space.m },
   lines: { gap: 6 },
   ruled: { borderTopWidth: 1 },
   brought: { paddingTop: space.m },

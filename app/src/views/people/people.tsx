@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonDisc } from '@/components/cards/person-disc';
 import { Page } from '@/components/core/page';
 import { Button } from '@/components/ui/button';
-import { Chip, ChipStrip } from '@/components/ui/chips';
+import { Chip, ChipStrip, optionsOf } from '@/components/ui/chips';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GroupedList } from '@/components/ui/grouped-list';
 import { ListRow } from '@/components/ui/list-row';
@@ -78,11 +78,7 @@ export function People(): ReactElement {
       <SearchBox label={t('person.search')} onSearch={setText} testID="people-search" />
       <ChipStrip>
         <SortChip
-          options={PEOPLE_SORTS.map((value) => ({
-            value,
-            label: t(`sort.${value}`),
-            testID: `sort-${value}`,
-          }))}
+          options={optionsOf(PEOPLE_SORTS, 'sort', (value) => t(`sort.${value}`))}
           value={sort}
           onChange={setSort}
         />

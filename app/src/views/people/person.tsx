@@ -62,6 +62,7 @@ export function Person({ route }: ScreenProps<'Person'>): ReactElement | null {
           <View style={styles.buttons}>
             <Button
               small
+              grow
               look="white"
               icon="add"
               title={t('pledge.add')}
@@ -70,6 +71,7 @@ export function Person({ route }: ScreenProps<'Person'>): ReactElement | null {
             />
             <Button
               small
+              grow
               look="glass"
               icon="heart"
               title={t('payment.giveNow')}

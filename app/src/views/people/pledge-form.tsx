@@ -18,6 +18,7 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormPage } from '@/components/form/form-page';
 import { AmountField, TextField } from '@/components/form/text-field';
+import { optionsOf } from '@/components/ui/chips';
 import { type ScreenProps } from '@/constants/routes';
 import { newId } from '@/helpers/ids';
 import { useEditor } from '@/hooks/use-editor';
@@ -110,12 +111,9 @@ export function PledgeForm({ route }: ScreenProps<'PledgeForm'>): ReactElement {
       {existing && <PledgeActions pledgeId={existing.id} />}
       <Group>
         <ChoiceField
+          fill
           label={t('field.label')}
-          options={LABELS.map((value) => ({
-            value,
-            label: t(`label.${value}`),
-            testID: `choose-${value}`,
-          }))}
+          options={optionsOf(LABELS, 'choose', (value) => t(`label.${value}`))}
           hint={label.value === 'time_debt' ? t('pledge.timeDebtHint') : undefined}
           {...label}
           onChange={chooseLabel}

@@ -16,6 +16,7 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormPage } from '@/components/form/form-page';
 import { TextField } from '@/components/form/text-field';
+import { optionsOf } from '@/components/ui/chips';
 import { SettingRow } from '@/components/ui/setting-row';
 import { type ScreenProps } from '@/constants/routes';
 import { useEditor } from '@/hooks/use-editor';
@@ -78,11 +79,7 @@ export function PeriodForm({ route }: ScreenProps<'PeriodForm'>): ReactElement {
           />
           <ChoiceField
             label={t('period.side')}
-            options={SIDES.map((value) => ({
-              value,
-              label: t(`period.${value}`),
-              testID: `opening-${value}`,
-            }))}
+            options={optionsOf(SIDES, 'opening', (value) => t(`period.${value}`))}
             {...side}
           />
         </Group>
@@ -90,11 +87,7 @@ export function PeriodForm({ route }: ScreenProps<'PeriodForm'>): ReactElement {
         <Group footnote={t('period.carryHint')}>
           <ChoiceField
             label={t('period.carry')}
-            options={CARRIES.map((value) => ({
-              value,
-              label: t(`carry.${value}`),
-              testID: `carry-${value}`,
-            }))}
+            options={optionsOf(CARRIES, 'carry', (value) => t(`carry.${value}`))}
             {...carry}
           />
         </Group>

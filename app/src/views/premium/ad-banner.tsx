@@ -6,7 +6,7 @@ import { Text } from '@/components/core/text';
 import { space } from '@/constants/theme';
 import { type AdSlot } from '@/helpers/ads/ad-slot';
 import { usePalette } from '@/hooks/use-palette';
-import { useWide } from '@/hooks/use-wide';
+import { useRoom } from '@/hooks/use-room';
 import { useLedgerState } from '@/state/ledger';
 import { usePremium } from '@/state/premium';
 
@@ -18,7 +18,7 @@ const BlankSlot: AdSlot = ({ consent }) => {
   const { t } = useTranslation();
   return (
     <View style={[styles.slot, { backgroundColor: usePalette().chip }]}>
-      <Text variant="caption" tone="onChip" align="center">
+      <Text variant="caption" tone="onChip" align="center" most={BANNER_HEIGHT / 3}>
         {t(consent ? 'premium.adsPersonalSpace' : 'premium.adsSpace')}
       </Text>
     </View>
@@ -30,7 +30,7 @@ export function AdBanner(): ReactElement | null {
   const consent = useLedgerState((state) => state.overview?.settings.adsConsent ?? false);
   const { bottom } = useSafeAreaInsets();
   // In a wide window the tabs are a side rail, so nothing else clears the home bar.
-  const paddingBottom = useWide() ? bottom : 0;
+  const paddingBottom = useRoom().wide ? bottom : 0;
   if (!free) return null;
   return (
     <View style={{ paddingBottom }} testID="ad-slot">

@@ -4,6 +4,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/core/card';
 import { ChoiceField } from '@/components/form/choice-field';
+import { optionsOf } from '@/components/ui/chips';
 import { SettingRow, SwitchRow } from '@/components/ui/setting-row';
 import { notify, notifyFailure, notifyFault } from '@/helpers/notices';
 import { notifier } from '@/helpers/notifier';
@@ -49,11 +50,7 @@ export function AlertOptions(): ReactElement {
         <ChoiceField
           label={t('reminders.quiet')}
           hint={t('reminders.quietHint')}
-          options={QUIET_MODES.map((value) => ({
-            value,
-            label: t(`reminders.${value}Quiet`),
-            testID: `quiet-${value}`,
-          }))}
+          options={optionsOf(QUIET_MODES, 'quiet', (value) => t(`reminders.${value}Quiet`))}
           value={quiet}
           onChange={(mode) => prefer({ quiet: mode })}
         />

@@ -1,3 +1,4 @@
+import { isDay } from '@tithe/ledger/dates';
 import { byUrgency, standingsOf } from '@tithe/ledger/pledges';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,16 @@ import { GroupedList } from '@/components/ui/grouped-list';
 import { type ScreenProps } from '@/constants/routes';
 import { useFormat } from '@/hooks/use-format';
 import { useLedger } from '@/hooks/use-ledger';
+import { useToday } from '@/state/today';
 
 /** The pledges behind a shared alert. One that is paid from here stays, with its new label. */
 export function DuePledges({ route }: ScreenProps<'DuePledges'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const ledger = useLedger();
-  const { day } = route.params;
+  const today = useToday();
+  const asked = route.params?.day ?? '';
+  const day = isDay(asked) ? asked : today;
   const items = standingsOf(ledger)
     .filter(({ pledge }) => pledge.dueDate === day)
     .sort(byUrgency);

@@ -18,6 +18,7 @@ import { ChoiceField, PickField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { FormPage } from '@/components/form/form-page';
 import { TextField } from '@/components/form/text-field';
+import { optionsOf } from '@/components/ui/chips';
 import { type ScreenProps } from '@/constants/routes';
 import { newId } from '@/helpers/ids';
 import { readClock } from '@/helpers/clock';
@@ -128,11 +129,7 @@ export function ReminderForm({ route }: ScreenProps<'ReminderForm'>): ReactEleme
         <DateField mode="time" label={t('reminders.time')} testID="time" {...timing(time)} />
         <ChoiceField
           label={t('reminders.repeat')}
-          options={REPEATS.map((value) => ({
-            value,
-            label: t(`reminders.${value}Repeat`),
-            testID: `repeat-${value}`,
-          }))}
+          options={optionsOf(REPEATS, 'repeat', (value) => t(`reminders.${value}Repeat`))}
           hint={
             repeat.value === 'monthly' && Number(date.value.slice(8)) > 28
               ? t('reminders.shortMonths')

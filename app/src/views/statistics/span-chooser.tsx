@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Stepper } from '@/components/charts/stepper';
 import { Group } from '@/components/core/card';
 import { DateField } from '@/components/form/date-field';
-import { ChipChoice } from '@/components/ui/chips';
+import { ChipChoice, optionsOf } from '@/components/ui/chips';
 import { space } from '@/constants/theme';
 import { refusalText } from '@/helpers/i18n/faults';
 import { useFormat } from '@/hooks/use-format';
@@ -69,11 +69,7 @@ export function SpanChooser({ choice, onChange }: Props): ReactElement {
     <View style={{ gap: space.s }}>
       <ChipChoice
         label={t('premium.statsSpan')}
-        options={UNITS.map((value) => ({
-          value,
-          label: t(`premium.${value}Span`),
-          testID: `span-${value}`,
-        }))}
+        options={optionsOf(UNITS, 'span', (value) => t(`premium.${value}Span`))}
         value={unit}
         onChange={changeUnit}
       />

@@ -22,14 +22,12 @@ function Answer({ choice, ...button }: AnswerProps): ReactElement {
 
 function CountsCard(props: { title: string; counts: Counts; testID: string }): ReactElement {
   const { t } = useTranslation();
-  const amounts = Object.values(props.counts);
-  const lines = countLines(props.counts).filter((_, index) => amounts[index] !== 0);
   return (
     <Card padded testID={props.testID}>
       <Text variant="row" heading={3}>
         {props.title}
       </Text>
-      <Text tone="muted">{lines.join(', ') || t('sync.noEntries')}</Text>
+      <Text tone="muted">{countLines(props.counts).join(', ') || t('sync.noEntries')}</Text>
     </Card>
   );
 }

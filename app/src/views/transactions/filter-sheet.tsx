@@ -8,6 +8,7 @@ import { Group } from '@/components/core/card';
 import { ChoiceField, PickField } from '@/components/form/choice-field';
 import { DateField } from '@/components/form/date-field';
 import { Button } from '@/components/ui/button';
+import { optionsOf } from '@/components/ui/chips';
 import { Sheet } from '@/components/ui/sheet';
 import { refusalText } from '@/helpers/i18n/faults';
 import { useFormat } from '@/hooks/use-format';
@@ -43,27 +44,13 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactElement
       <Group>
         <ChoiceField
           label={t('field.type')}
-          options={[
-            all,
-            ...TRANSACTION_TYPES.map((value) => ({
-              value,
-              label: t(`type.${value}`),
-              testID: `filter-${value}`,
-            })),
-          ]}
+          options={[all, ...optionsOf(TRANSACTION_TYPES, 'filter', (value) => t(`type.${value}`))]}
           value={type}
           onChange={(picked) => set({ type: picked })}
         />
         <ChoiceField
           label={t('field.method')}
-          options={[
-            all,
-            ...METHODS.map((value) => ({
-              value,
-              label: t(`method.${value}`),
-              testID: `filter-${value}`,
-            })),
-          ]}
+          options={[all, ...optionsOf(METHODS, 'filter', (value) => t(`method.${value}`))]}
           value={method}
           onChange={(picked) => set({ method: picked })}
         />

@@ -21,6 +21,7 @@ import { Group } from '@/components/core/card';
 import { ChoiceField, PickField } from '@/components/form/choice-field';
 import { FormPage } from '@/components/form/form-page';
 import { AmountField } from '@/components/form/text-field';
+import { optionsOf } from '@/components/ui/chips';
 import { SwitchRow } from '@/components/ui/setting-row';
 import { type ScreenProps } from '@/constants/routes';
 import { newId } from '@/helpers/ids';
@@ -80,11 +81,7 @@ export function TransactionForm({ route }: ScreenProps<'TransactionForm'>): Reac
         <AmountField label={t('field.amount')} {...amount} />
         <ChoiceField
           label={t('field.type')}
-          options={TRANSACTION_TYPES.map((value) => ({
-            value,
-            label: t(`type.${value}`),
-            testID: `type-${value}`,
-          }))}
+          options={optionsOf(TRANSACTION_TYPES, 'type', (value) => t(`type.${value}`))}
           {...type}
           onChange={changeType}
         />

@@ -12,7 +12,7 @@ import { TransactionItem } from '@/components/cards/transaction-item';
 import { Page } from '@/components/core/page';
 import { Text } from '@/components/core/text';
 import { Button } from '@/components/ui/button';
-import { Chip, ChipStrip } from '@/components/ui/chips';
+import { Chip, ChipStrip, optionsOf } from '@/components/ui/chips';
 import { EmptyState } from '@/components/ui/empty-state';
 import { GroupedList, type ListSection } from '@/components/ui/grouped-list';
 import { RoundButton } from '@/components/ui/round-button';
@@ -73,11 +73,7 @@ export function Transactions(): ReactElement {
           testID="filters"
         />
         <SortChip
-          options={TRANSACTION_SORTS.map((value) => ({
-            value,
-            label: t(`sort.${value}`),
-            testID: `sort-${value}`,
-          }))}
+          options={optionsOf(TRANSACTION_SORTS, 'sort', (value) => t(`sort.${value}`))}
           value={sort}
           onChange={setSort}
         />

@@ -1,0 +1,4 @@
+/** On a phone, the navigator and each sheet answer the system's Back by themselves. */
+export function BrowserControls(): null {
+  return null;
+}
