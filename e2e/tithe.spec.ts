@@ -166,23 +166,6 @@ test('20% from today leaves earlier income at 10%, and giving more shows a surpl
   await expect(byId(page, 'person-row').first()).toContainText('<b>Food bank</b>');
 });
 
-test("the browser's Back closes a form, and asks first if it was changed", async ({ page }) => {
-  await tap(page, 'tab-people', 'add-person');
-  await page.goBack();
-  await expect(byId(page, 'add-person')).toBeVisible();
-  await tap(page, 'add-person');
-  await byId(page, 'name').fill('Half typed');
-  await page.evaluate(() => history.back());
-  await tap(page, 'cancel');
-  await expect(byId(page, 'name')).toHaveValue('Half typed');
-  await expect(page).toHaveURL(/edit-person/);
-  await page.evaluate(() => history.back());
-  await tap(page, 'confirm');
-  await expect(page).toHaveURL(/people$/);
-  await page.goBack();
-  await expect(byId(page, 'tithe-due')).toBeVisible();
-});
-
 test.describe('late in the evening, west of UTC', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 

@@ -116,10 +116,14 @@ export async function expectFigures(page: Page, figures: Record<string, string>)
   }
 }
 
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
+/** What axe finds. The app has no frames, so axe needs no second page to gather its results in. */
+export async function accessFaults(page: Page) {
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  return (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
-  expect(found).toEqual([]);
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await accessFaults(page)).toEqual([]);
 }

@@ -12,7 +12,6 @@ const mockSystem = { browse: undefined, launchLink: null, listeners: [], opened:
 jest.mock('@/helpers/config', () => ({
   config: { apiUrl: 'https://api.test', googleSignIn: true, version: '1' },
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo/fetch', () => ({ fetch: (...call) => mockServer(...call) }));
 jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync(address, returnLink) {

@@ -8,7 +8,6 @@ const mockPhone = { config: {}, online: true, mailApp: true, opened: [], clipboa
 
 jest.mock('@/helpers/config', () => ({ config: { version: '1.2.3', ...mockPhone.config } }));
 jest.mock('@/helpers/sync/network', () => ({ watchNetwork: (tell) => tell(mockPhone.online) }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-clipboard', () => ({
   setStringAsync: async (text) => Boolean((mockPhone.clipboard = text)),
 }));

@@ -3,7 +3,6 @@ import { phone } from '../doubles/expo-notifications';
 import { closeApp, launchApp, wipePhone } from '../support/phone-app';
 
 // Android's picker needs its native module even to be imported.
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 
 const realNow = Date.now;
 const PARIS_WINTER = '+01:00';

@@ -1,0 +1,159 @@
+import { expect, type Page } from '@playwright/test';
+import { at, firstPeriod, income, settings } from '../../app/test/sync/drafts';
+import example from '../../examples/ledger.json';
+import { sessionIn } from './account';
+import { addTransaction, byId, offerCopy, onboard, pickOrCreate, tap } from './app';
+import { type Account, type ServerProcess } from './server';
+
+/** A walk past every screen, sheet and dialog, in any language. */
+
+interface Walk {
+  page: Page;
+  language: string;
+  server: ServerProcess;
+  account: Account;
+  /** Taps its way to a place, waits for its `sign`, and has the place looked at. */
+  stop(name: string, sign: string, ...way: string[]): Promise<void>;
+}
+
+/** A day on which the example ledger has open, overdue and deferred pledges. */
+const EXAMPLE_DAY = new Date('2027-01-06T12:00+01:00');
+
+const tapFirst = (page: Page, id: string) => byId(page, id).first().click();
+
+export async function openExample(page: Page, language: string) {
+  await page.clock.setSystemTime(EXAMPLE_DAY);
+  await page.goto('/');
+  await tap(page, `language-${language}`);
+  await offerCopy(page, example, 'welcome-open-copy');
+  await tap(page, 'confirm');
+  await expect(byId(page, 'tithe-due')).toBeVisible();
+  await page.reload();
+}
+
+async function firstRun({ page, language, stop }: Walk) {
+  await page.goto('/');
+  await stop('onboarding', 'sign-in', `language-${language}`);
+  await stop('currencies', 'option-search', 'currency');
+  await tap(page, 'close-sheet');
+  await stop('empty-home', 'ad-slot', 'continue-without-account');
+  await stop('add-menu', 'add-pledge', 'add');
+  await stop('new-transaction', 'counts-for-tithe', 'add-transaction');
+  await stop('refused-expense', 'form-error', 'type-expense', 'save');
+  await stop('discard', 'confirm', 'close');
+  await stop('empty-transactions', 'add-first-transaction', 'confirm', 'tab-transactions');
+  await stop('empty-reminders', 'send-test', 'tab-reminders');
+  await stop('empty-people', 'add-person', 'tab-people');
+  await stop('new-person', 'name', 'add-person');
+  await byId(page, 'name').fill('Association des familles du quartier Saint-Barthélemy');
+  await stop('empty-person', 'person-give', 'save', 'person-row');
+  await stop('refused-pledge', 'form-error', 'person-add-pledge', 'choose-time_debt', 'save');
+  await tap(page, 'close', 'confirm', 'back');
+  await addTransaction(page, '99999999.99');
+  await stop('largest-amount', 'transaction-row');
+  await stop('locked-wallet', 'upgrade', 'open-wallet');
+  await stop('locked-statistics', 'statistics-preview', 'back', 'open-statistics');
+  await stop('paywall', 'buy-monthly', 'upgrade');
+  await stop('locked-backups', 'upgrade', 'close', 'back', 'tab-settings', 'open-backups');
+  await stop('privacy', 'privacy-device', 'back', 'privacy');
+  await stop('delete-account', 'sign-in', 'open-delete-account');
+  await stop('delete-account-word', 'typed-confirmation', 'sign-in');
+}
+
+async function ledger({ page, language, stop }: Walk) {
+  await openExample(page, language);
+  await stop('home', 'ad-slot');
+  await stop('breakdown', 'step-remaining', 'open-breakdown');
+  await stop('periods', 'undo-period', 'back', 'home-period');
+  await stop('new-period', 'carry-all', 'start-period');
+  await stop('first-period', 'opening-owed', 'close', 'first-period');
+  await stop('transactions', 'transaction-row', 'close', 'back', 'tab-transactions');
+  await stop('filters', 'filter-to', 'filters', 'filter-income');
+  await stop('sort', 'sort-largest', 'filters-done', 'sort');
+  await tap(page, 'close-sheet');
+  await tapFirst(page, 'transaction-row');
+  await stop('categories', 'option-search', 'category');
+  await stop('delete-question', 'confirm', 'close-sheet', 'delete');
+  await stop('undo-notice', 'undo', 'confirm');
+  await stop('people', 'person-row', 'undo', 'tab-people');
+  await byId(page, 'person-row').filter({ hasText: 'Synagogue' }).click();
+  await stop('person', 'pledge-row');
+  await stop('edit-person', 'delete', 'edit-person');
+  await tap(page, 'close');
+  await tapFirst(page, 'pledge-row');
+  await stop('pledge', 'record-payment');
+  await stop('payment', 'pledge', 'record-payment');
+  await stop('recipients', 'option-search', 'person');
+  await page.goto('/due?day=2027-01-31');
+  await stop('due-pledges', 'pledge-row');
+  await stop('reminders', 'reminder-row', 'back', 'tab-reminders');
+  await tapFirst(page, 'reminder-row');
+  await stop('reminder', 'linked-pledge');
+  await page.context().grantPermissions(['notifications']);
+  await stop('alert', 'alert-card', 'close', 'send-test');
+  await stop('settings', 'version', 'alert-dismiss', 'tab-settings');
+  await stop('new-percentage', 'from-today', 'percentage', 'percentage-20');
+  await tap(page, 'cancel');
+  await offerCopy(page, example);
+  await stop('open-copy', 'confirm');
+  await tap(page, 'cancel');
+  await offerCopy(page, 'name,amount');
+  await stop('bad-file', 'form-error');
+  await tap(page, 'cancel', 'tab-home', 'open-wallet', 'upgrade');
+  await stop('wallet', 'wallet-total', 'buy-monthly');
+  await stop('statistics', 'bars-2026-03', 'back', 'open-statistics', 'span-earlier');
+  await stop('statistics-dates', 'span-from', 'span-custom');
+}
+
+async function cloud({ page, language, server, account, stop }: Walk) {
+  const start = `${new Date().getFullYear()}-01-01`;
+  const records = [
+    settings('ILS'),
+    firstPeriod({ start, percentage: 20 }),
+    income('salary', 1000_00, { date: start }),
+  ];
+  await (await server.signIn(account)).push(records.map((record) => at(1_000, record)));
+  await onboard(page, language);
+  await addTransaction(page, '500');
+  await stop('merge-or-replace', 'cloud-counts', 'tab-settings', 'sign-in');
+  await stop('replace', 'unsent-warning', 'replace-with-cloud');
+  await stop('terms', 'cloud-terms', 'cancel', 'merge-with-cloud');
+  await tap(page, 'use-device-terms', 'premium-status', 'buy-yearly');
+  await stop('signed-in', 'back-up-now');
+  await stop('sign-out', 'sign-out-keep', 'sign-out');
+  await stop('backups', 'restore-backup', 'close-sheet', 'open-backups', 'back-up-now');
+  await stop('delete-data', 'cloud-losses', 'back', 'delete-my-data');
+  await (await sessionIn(page, server)).ask('DELETE', '/me');
+  await page.goto('/');
+  await stop('account-deleted', 'erase-local-copy');
+  await tap(page, 'erase-local-copy');
+  const word = byId(page, 'typed-confirmation');
+  await word.fill(await word.getAttribute('placeholder'));
+  await stop('data-deleted', 'deletion-notice', 'confirm');
+}
+
+async function faults({ page, language, stop }: Walk) {
+  await openExample(page, language);
+  await tap(page, 'add', 'add-gift', 'person');
+  await pickOrCreate(page, 'Food bank');
+  await byId(page, 'amount').fill('18');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await stop('failed-save', 'form-error', 'save');
+  await tap(page, 'close', 'confirm');
+  await page.evaluate(() => (Intl.Collator = undefined));
+  await stop('crash', 'retry', 'tab-people');
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      return get.call(this, String(key).startsWith('ledger:page') ? 'nothing' : key);
+    };
+  });
+  await page.goto('/');
+  await stop('damaged-storage', 'salvage');
+}
+
+export const LEGS = { 'first run': firstRun, ledger, cloud, faults };
