@@ -93,7 +93,7 @@ test('each address opens its screen over Home, and Forward returns to it', async
     '/wallet': 'wallet-preview',
     '/statistics': 'statistics-preview',
     '/premium': 'buy-monthly',
-    '/backups': 'backups-sign-in',
+    '/cloud-backups': 'backups-sign-in',
     '/delete-data': 'typed-confirmation',
     '/delete-account': 'sign-in',
     '/privacy': 'privacy-device',

@@ -45,7 +45,7 @@ test('a restore gives the ledger back on every device, even after premium lapsed
   await tap(second, 'sign-in');
   await expectFigures(second, { due: '€150.00' });
 
-  await reopen(page, 32, '/backups');
+  await reopen(page, 32, '/cloud-backups');
   await expect(byId(page, 'upgrade')).toBeVisible();
   await tap(page, 'restore-backup');
   await expect(page.getByText('on all your signed-in devices')).toBeVisible();
@@ -83,7 +83,7 @@ test('a changed ledger is backed up at the first opening after 24 hours', async 
   expect(await listed(cloud)).toHaveLength(1);
 
   await page.unroute('**/backups');
-  await reopen(page, 1.2, '/backups');
+  await reopen(page, 1.2, '/cloud-backups');
   await expect(byId(page, 'restore-backup')).toHaveCount(2);
   const file = gunzipSync(await cloud.ask('GET', (await listed(cloud))[0].path));
   expect(JSON.parse(file.toString()).transactions).toHaveLength(2);

@@ -61,10 +61,10 @@ test('on one address with the API, sign-in passes and only the files are kept', 
   expect(kept.filter((url) => url.includes('sentry'))).toEqual([]);
 
   await signInAndSync(page, address);
-  for (const route of ['/health', '/sync/pull', '/backups/1', '/auth/google/start']) {
+  for (const route of ['/health', '/sync/pull', '/backups', '/auth/google/start']) {
     expect((await page.goto(address + route)).headers()['content-type']).toContain('json');
   }
-  await page.goto(`${address}/backups`);
+  await page.goto(`${address}/cloud-backups`);
   await tap(page, 'back', 'tab-settings', 'delete-my-data');
   await confirmDeletion(page);
   await expect(byId(page, 'deletion-notice')).toBeVisible();

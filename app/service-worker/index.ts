@@ -11,8 +11,7 @@ declare const FILES: PrecacheEntry[];
 /** Written in by the server, so that a changed setting makes a new version. */
 declare const SERVED: { page: PrecacheEntry; crashReports: boolean };
 
-/** `/backups` itself is also a screen's address, and opening an address carries no token. */
-const API_PATH = /^\/((auth|sync|backups)\/|(health|me)(\?|$))/;
+const API_PATH = /^\/(auth|backups|health|me|sync)([/?]|$)/;
 const FILE_PATH = /^[^?]*\./;
 const CRASH_REPORTER = /\/sentry-\w+\.js$/;
 

@@ -33,7 +33,8 @@ const config: { screens: PathConfigMap<StackRoutes> } = {
     Wallet: 'wallet',
     Statistics: 'statistics',
     Paywall: 'premium',
-    Backups: 'backups',
+    // `/backups` is the API's, which may share the app's address.
+    Backups: 'cloud-backups',
     DeleteData: 'delete-data',
     DeleteAccount: 'delete-account',
     Privacy: 'privacy',
