@@ -1,13 +1,5 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import {
-  addTransaction,
-  byId,
-  expectAccessible,
-  expectFigures,
-  onboard,
-  savedCopy,
-  tap,
-} from './support/app';
+import { addTransaction, byId, expectFigures, onboard, savedCopy, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { buyPremium, storedKeys } from './support/premium';
 
@@ -36,7 +28,6 @@ test('a restore gives the ledger back on every device, even after premium lapsed
 }) => {
   await subscribe(page);
   await expect(byId(page, 'back-up-now')).toContainText('Last backup');
-  await expectAccessible(page);
   await tap(page, 'back');
   const before = await savedCopy(page);
   await addTransaction(page, '500');

@@ -2,15 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:https';
 import { text } from 'node:stream/consumers';
 import { testCertificate } from '../server/test/support/certificate';
-import {
-  addPledge,
-  addTransaction,
-  byId,
-  download,
-  expectAccessible,
-  onboard,
-  tap,
-} from './support/app';
+import { addPledge, addTransaction, byId, download, onboard, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 
 /** Stands in for Sentry on loopback, and keeps all of each request. */
@@ -62,7 +54,6 @@ test('a crash offers a retry and a copy, and its report holds nothing of the use
   expect(sent).not.toMatch(/"(breadcrumbs|user|request|extra)"/);
 
   await page.evaluate(() => window.mend());
-  await expectAccessible(page);
   expect((await download(page, 'save-copy')).people[0].name).toBe('Miriam');
   await tap(page, 'retry', 'tab-people');
   await expect(byId(page, 'person-row')).toContainText('Miriam');

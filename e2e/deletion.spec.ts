@@ -80,7 +80,6 @@ test('acceptance check 12: Delete my data', async ({ page, openProfile, server, 
   await confirmDeletion(page, ' Delete ');
 
   await expectGone(page, cloud);
-  await expectAccessible(page);
   expect(await browserStorage(page)).not.toContain(token);
   expect(foundIn(server.dataBytes(), onServer)).toEqual([]);
   expect(foundIn(Buffer.from(server.logs()), onServer)).toEqual([]);

@@ -1,13 +1,5 @@
 import example from '../examples/ledger.json';
-import {
-  addTransaction,
-  byId,
-  expectAccessible,
-  onboard,
-  openCopy,
-  setLanguage,
-  tap,
-} from './support/app';
+import { addTransaction, byId, onboard, openCopy, setLanguage, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { buyPremium } from './support/premium';
 
@@ -22,12 +14,10 @@ test('acceptance check 8: Premium lock', async ({ page }) => {
   await tap(page, 'open-wallet');
   await expect(byId(page, 'wallet-preview')).toBeVisible();
   await expect(page.locator('[role=main]:not([inert] *)')).not.toContainText(/\d/);
-  await expectAccessible(page);
   await tap(page, 'upgrade');
   await expect(byId(page, 'test-purchase')).toContainText('test purchase, no money is charged');
   await expect(byId(page, 'price-monthly')).toHaveText('$2.99');
   await expect(byId(page, 'price-yearly')).toHaveText('$24.99');
-  await expectAccessible(page);
   await tap(page, 'restore-purchases');
   await expect(byId(page, 'notice')).toContainText('no active purchase');
 
@@ -101,7 +91,6 @@ test('statistics agree with Home, refuse bad dates and mirror in Hebrew', async 
   await tap(page, 'span-earlier', 'bars-2026-03');
   await expect(byId(page, 'month-title')).toHaveText('March 2026');
   const march = await byId(page, 'month-income').textContent();
-  await expectAccessible(page);
   await tap(page, 'span-custom');
   await byId(page, 'span-from').fill('2026-03-01');
   await byId(page, 'span-to').fill('2026-02-01');

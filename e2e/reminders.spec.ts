@@ -152,7 +152,6 @@ test('bad input is refused with its reason, and a refused permission loses nothi
   await fillReminder(page, ' ', '2027-01-06T11:59');
   await tap(page, 'save');
   await expect(byId(page, 'form-error')).toHaveText([/Enter a title/, /That time has passed/]);
-  await expectAccessible(page);
   await fillReminder(page, 'Give', '2028-01-07T09:00');
   await expect(byId(page, 'form-error')).toHaveText([/year/]);
   await fillReminder(page, 'Give', '2027-01-07T09:00');

@@ -43,7 +43,8 @@ async function firstRun({ page, language, stop }: Walk) {
   await stop('discard', 'confirm', 'close');
   await stop('empty-transactions', 'add-first-transaction', 'confirm', 'tab-transactions');
   await stop('empty-reminders', 'send-test', 'tab-reminders');
-  await stop('empty-people', 'add-person', 'tab-people');
+  await stop('refused-reminder', 'form-error', 'add-reminder', 'save');
+  await stop('empty-people', 'add-person', 'close', 'tab-people');
   await stop('new-person', 'name', 'add-person');
   await byId(page, 'name').fill('Association des familles du quartier Saint-Barthélemy');
   await stop('empty-person', 'person-give', 'save', 'person-row');

@@ -2,7 +2,7 @@ import { type BuiltInCategory } from '@tithe/ledger/categories';
 import { type TransactionType } from '@tithe/ledger/records';
 import { discs, type IconName } from './theme';
 
-export interface Badge {
+interface Badge {
   icon: IconName;
   colour: string;
 }

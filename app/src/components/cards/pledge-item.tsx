@@ -21,11 +21,6 @@ const TONES: Record<Label, Tone> = {
   time_debt: 'info',
 };
 
-export function LabelPill({ label }: { label: Label }): ReactElement {
-  const { t } = useTranslation();
-  return <Pill text={t(`label.${label}`)} tone={TONES[label]} testID={`label-${label}`} />;
-}
-
 interface Props {
   standing: PledgeStanding;
   /** The person's name, where the list is of several people; otherwise the note is shown. */
@@ -55,7 +50,7 @@ export function PledgeItem({ standing, title }: Props): ReactElement {
       amount={format.money(open ? standing.outstandingMinor : pledge.amountMinor)}
       details={
         <>
-          <LabelPill label={label} />
+          <Pill text={t(`label.${label}`)} tone={TONES[label]} testID={`label-${label}`} />
           {overdue && <Pill text={t('pledge.overdue')} tone="danger" />}
           {paidMinor > 0 && label !== 'paid' && (
             <View style={{ width: '100%', gap: space.xs }}>
