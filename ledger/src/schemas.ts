@@ -28,7 +28,7 @@ const fits =
 
 export const idField = z.string().regex(/^[\w.-]{1,64}$/);
 export const dayField = z.string(because('dateInvalid')).refine(isDay, because('dateInvalid'));
-export const amountField = z
+const amountField = z
   .number(because('amountNotNumber'))
   .min(1, because('amountTooSmall'))
   .max(MAX_AMOUNT_MINOR, because('amountTooLarge'))
@@ -39,7 +39,7 @@ export const nameField = z
   .refine(fits(MAX_NAME_LENGTH), because('nameTooLong'));
 export const categoryField = z.string().refine(fits(MAX_NAME_LENGTH), because('nameTooLong'));
 export const noteField = z.string().refine(fits(MAX_NOTE_LENGTH), because('noteTooLong'));
-export const localTimeField = z
+const localTimeField = z
   .string(because('dateInvalid'))
   .refine(isLocalTime, because('dateInvalid'));
 const currencyField = z.string().regex(/^[A-Z]{3}$/);
@@ -128,7 +128,7 @@ const recordSchema: z.ZodType<LedgerRecord> = z.discriminatedUnion('deleted', [
 ]);
 
 /** The refusal code in an issue's message; zod's own messages are sentences. */
-export function codeOf(message: string | undefined): RefusalCode {
+function codeOf(message: string | undefined): RefusalCode {
   return message && /^[a-zA-Z]+$/.test(message) ? (message as RefusalCode) : 'valueInvalid';
 }
 

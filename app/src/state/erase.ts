@@ -8,8 +8,6 @@ import { loadLedger } from './ledger';
 import { usePreferences } from './preferences';
 import { forgetAllTokens, revokeSpentTokens } from './session';
 
-export { onErase } from '@/helpers/deletion/erase-tasks';
-
 /** The note that an erase is under way, tokens still to be revoked, and the device's language. */
 const SPARED = [useAccount.key, TOKENS_KEY, usePreferences.key];
 

@@ -60,6 +60,7 @@ export async function startDevice(server, storage = new PhoneStorage(), alerts =
   }));
   const modules = 'account-store deletion device-state erase ledger session sign-in sync';
   const app = Object.assign({}, ...modules.split(' ').map((name) => require(`@/state/${name}`)));
+  Object.assign(app, require('@/helpers/deletion/erase-tasks'));
   const { readTokens } = require('@/helpers/sign-in/token-store');
 
   app.onErase(async () => {

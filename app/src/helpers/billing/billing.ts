@@ -1,5 +1,4 @@
-export const PLANS = ['monthly', 'yearly'] as const;
-export type Plan = (typeof PLANS)[number];
+export type Plan = 'monthly' | 'yearly';
 
 export interface Product {
   id: string;
