@@ -28,6 +28,7 @@ const APP = [
   'index.ts',
   'app.config.ts',
   'babel.config.js',
+  'metro.config.js',
 ];
 
 export function exportApp(platforms, folder, ...flags) {
@@ -42,6 +43,7 @@ export function exportApp(platforms, folder, ...flags) {
 export function buildWeb() {
   const inputs = contentsOf(
     ...SHARED,
+    'scripts/split-bundle.mjs',
     'scripts/web-files.mjs',
     ...APP.map((name) => `app/${name}`),
   );

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { root } from './setup.mjs';
+import { splitEntryBundle } from './split-bundle.mjs';
 
 /** What turns Expo's web export into an app that starts with no network. */
 
@@ -55,6 +56,7 @@ function precompress(folder) {
 
 export async function finishWebBuild(folder) {
   rmSync(path.join(folder, 'metadata.json'));
+  splitEntryBundle(folder);
   await buildServiceWorker(folder);
   await precompress(folder);
 }
