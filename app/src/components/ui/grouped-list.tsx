@@ -8,6 +8,8 @@ import { Hairline, SectionTitle } from '../core/card';
 
 /** The list is handed this many more rows each time its end comes near, however many there are. */
 const WINDOW = 60;
+/** A screenful at once. By default it comes two rows at a time, each with a layout of its own. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
 /** Marks a cell for `useReadingOrder`. */
 const CELL = { dataSet: { cell: true } };
 
@@ -91,6 +93,7 @@ export function GroupedList<Item>({
       }
       onCommitLayoutEffect={keepInOrder}
       onEndReached={() => cells.length >= most && setReach({ query, most: most + WINDOW })}
+      overrideProps={FIRST_DRAW}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
