@@ -1,5 +1,5 @@
 import { type Page } from '@playwright/test';
-import { byId, expectFigures, tap } from './support/app';
+import { byId, expectFigures, setLanguage, tap } from './support/app';
 import { expect, test } from './support/fixtures';
 import { layoutFaults, setTextScale } from './support/layout';
 import { openExample } from './support/tour';
@@ -143,6 +143,19 @@ test.describe('in a wide window, where screens show through one another', () => 
     await expectFocus(page, 'category');
     await page.keyboard.press('Escape');
     await expectFocus(page, 'new-transaction');
+  });
+
+  test("a date reads in the app's language, and Escape closes only its picker", async ({
+    page,
+  }) => {
+    await setLanguage(page, 'fr');
+    await tap(page, 'tab-transactions', 'new-transaction');
+    await expect(page.getByText('6 janv. 2027', { exact: true })).toBeVisible();
+    await tap(page, 'date');
+    await expect(page.locator('input:open')).toHaveCount(1);
+    await page.keyboard.press('Escape');
+    await expect(page.locator('input:open')).toHaveCount(0);
+    await expectFocus(page, 'date');
   });
 
   test('Tab goes down a list in the order of its rows, and scrolling never takes the focus', async ({

@@ -43,7 +43,12 @@ export function followEscape(): () => void {
   // A sheet, the browser's date picker or an input method may have had the press.
   let pressed = false;
   const press = ({ key, isComposing }: KeyboardEvent): void => {
-    pressed = key === 'Escape' && !isComposing && openSheets.getState().length === 0;
+    pressed =
+      key === 'Escape' &&
+      !isComposing &&
+      openSheets.getState().length === 0 &&
+      // `:is` lets a browser that does not know `:open` pass over it.
+      !document.querySelector('input:is(:open)');
   };
   const release = (event: KeyboardEvent): void => {
     if (!pressed) return;
