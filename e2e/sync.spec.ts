@@ -1,5 +1,6 @@
 import { type Page } from '@playwright/test';
 import { at, firstPeriod, income, person, settings } from '../app/test/sync/drafts';
+import { signInAndSync } from './support/account';
 import {
   addPerson,
   addTransaction,
@@ -34,15 +35,17 @@ async function seeded(server, account, records = inCloud()) {
 const amountsIn = async (device) =>
   (await device.pullAll()).records.flatMap((record) => record.amountMinor ?? []).sort();
 
-async function signInFromOnboarding(page: Page) {
-  await page.goto('/');
-  await tap(page, 'sign-in');
-  await expectSynced(page);
-}
-
 async function expectSynced(page: Page) {
   await tap(page, 'tab-settings');
   await expect(byId(page, 'sync-now')).toHaveText(/Sync nowLast sync: /);
+}
+
+/** Signs in to a seeded account and loses the network. Answers another of the account's devices. */
+async function syncedThenOffline(page: Page, server, account) {
+  const cloud = await seeded(server, account);
+  await signInAndSync(page);
+  await page.context().setOffline(true);
+  return cloud;
 }
 
 async function signInWithIncome(page: Page, amount: string) {
@@ -60,8 +63,8 @@ test('acceptance check 7: Offline sync', async ({ page, openProfile, server }) =
   const hosts = new Set<string>();
   page.on('request', (request) => hosts.add(new URL(request.url()).origin));
   const second = await openProfile();
-  await signInFromOnboarding(page);
-  await signInFromOnboarding(second);
+  await signInAndSync(page);
+  await signInAndSync(second);
   await tap(second, 'tab-people');
 
   await page.context().setOffline(true);
@@ -165,7 +168,7 @@ test('a copy kept at sign-out reaches another account only if the user merges', 
   account,
 }) => {
   await seeded(server, account);
-  await signInFromOnboarding(page);
+  await signInAndSync(page);
   await tap(page, 'sign-out');
   await expect(byId(page, 'sign-out-clear')).toHaveText('Clear the local copy');
   await tap(page, 'sign-out-keep');
@@ -185,9 +188,7 @@ test('clearing at sign-out warns of unsent changes until they are sent', async (
   server,
   account,
 }) => {
-  const cloud = await seeded(server, account);
-  await signInFromOnboarding(page);
-  await page.context().setOffline(true);
+  const cloud = await syncedThenOffline(page, server, account);
   await addTransaction(page, '500');
   await tap(page, 'tab-settings', 'sign-out');
   await expect(byId(page, 'unsent-warning')).toContainText('1 change has not reached the cloud.');
@@ -205,9 +206,7 @@ test('an edit that lost and a record that was refused are both shown', async ({
   server,
   account,
 }) => {
-  const cloud = await seeded(server, account);
-  await signInFromOnboarding(page);
-  await page.context().setOffline(true);
+  const cloud = await syncedThenOffline(page, server, account);
   await addPerson(page, 'Ann');
   await addPerson(page, 'Bob');
   const ann = (await savedCopy(page)).people.find(({ name }) => name === 'Ann');
@@ -233,7 +232,7 @@ test('an edit that lost and a record that was refused are both shown', async ({
 });
 
 test('two tabs take turns, so an edit is sent once', async ({ page, context }) => {
-  await signInFromOnboarding(page);
+  await signInAndSync(page);
   const tab = await context.newPage();
   await tab.goto('/');
   await expectSynced(tab);

@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { setStage, type StageOptions, type Variables } from './stage';
+import { setStage, startOn, type StageOptions, type Variables } from './stage';
 
 const root = path.join(__dirname, '../../..');
 
@@ -27,7 +27,7 @@ export async function runCommand(args: string[], settings: Variables = {}, entry
 
 /** The real command in a process of its own, which can be stopped, killed and started again. */
 export async function startServerProcess(entry: string[], options: StageOptions = {}) {
-  const { clear, ...stage } = await setStage(options);
+  const stage = await setStage(options);
   let child: ChildProcess;
   let ended: Promise<unknown[]>;
   let output = '';
@@ -55,22 +55,15 @@ export async function startServerProcess(entry: string[], options: StageOptions 
     return status;
   }
 
-  const close = () => stop().finally(clear);
-  await start().catch(async (error) => {
-    await close();
-    throw error;
-  });
-  return {
-    ...stage,
+  return startOn(stage, {
     start,
     stop,
-    close,
     restart: (changes?: Variables) => stop().then(() => start(changes)),
     /** Runs a subcommand on this server's data. */
     command: (...args: string[]) => runCommand(args, stage.settings, entry),
     logs: () => output,
     pid: () => child.pid,
-  };
+  });
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -13,7 +13,7 @@ const load = process.getBuiltinModule('node:module').createRequire(__filename);
 const { startGoogleStandIn }: typeof StandIn = load('../../../scripts/google-stand-in.mjs');
 
 export type Variables = Record<string, string | undefined>;
-export type GoogleStandIn = Awaited<ReturnType<typeof startGoogleStandIn>>;
+type GoogleStandIn = Awaited<ReturnType<typeof startGoogleStandIn>>;
 
 export interface StageOptions {
   /** Settings that add to or replace the defaults. An empty one is unset. */
@@ -73,4 +73,17 @@ export async function setStage(options: StageOptions) {
       rmSync(dataDir, { recursive: true, force: true });
     },
   };
+}
+
+/** Starts a server on its stage. `close()` stops the server and clears the stage. */
+export async function startOn<Server extends { start(): Promise<void>; stop(): Promise<unknown> }>(
+  { clear, ...stage }: Awaited<ReturnType<typeof setStage>>,
+  server: Server,
+) {
+  const close = () => server.stop().finally(clear);
+  await server.start().catch(async (error) => {
+    await close();
+    throw error;
+  });
+  return { ...stage, ...server, close };
 }

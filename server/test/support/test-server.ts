@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { startServer, type RunningServer } from '../../src/server';
 import { readSettings } from '../../src/settings';
-import { setStage, type StageOptions, type Variables } from './stage';
+import { setStage, startOn, type StageOptions, type Variables } from './stage';
 
 export { newAccount, Refused, type Account, type Device } from './client';
 
@@ -10,7 +10,7 @@ export { newAccount, Refused, type Account, type Device } from './client';
  * the server's certificate, and `close()` ends it all.
  */
 export async function startTestServer(options: StageOptions & { webFolder?: string } = {}) {
-  const { clear, ...stage } = await setStage(options);
+  const stage = await setStage(options);
   const webFolder = options.webFolder ?? path.join(stage.dataDir, 'web');
   const lines: string[] = [];
   const logStream = { write: (line: string) => void lines.push(line) };
@@ -27,20 +27,13 @@ export async function startTestServer(options: StageOptions & { webFolder?: stri
     running = undefined;
   }
 
-  const close = () => stop().finally(clear);
-  await start().catch(async (error) => {
-    await close();
-    throw error;
-  });
-  return {
-    ...stage,
+  return startOn(stage, {
     start,
     stop,
-    close,
     logs: () => lines.join(''),
     database: () => running.database,
     db: () => running.database.db,
-  };
+  });
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
