@@ -9,9 +9,6 @@ import { callerOf } from '../http/access';
 import { pull } from './pull';
 import { push } from './push';
 
-/** Each chunk of compressed output costs a trip to the thread pool. */
-const chunkSize = 128 * 1024;
-
 /** Up to here, compressing on the spot costs less than setting up a stream. */
 const SMALL_ANSWER_BYTES = 128 * 1024;
 
@@ -27,8 +24,8 @@ export async function syncRoutes(
     syncThreshold: SMALL_ANSWER_BYTES,
     detectAlreadyCompressed: false,
     requestEncodings: ['gzip', 'identity'],
-    brotliOptions: { chunkSize, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { chunkSize, level: 1 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 1 },
   });
 
   api.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async (request, reply) => {
