@@ -95,7 +95,7 @@ export const account = {
   deletionPrivacyFirst:
     '“Delete my data” in Settings erases this device’s data and, if you are signed in, your account, cloud copy and backups at once.',
   deletionPrivacySecond:
-    'We keep only the account’s random number, so that restoring the server cannot bring it back, and for 90 days a fingerprint of each sign-in, so that your other devices can be told. Backups of the whole server hold your data until they expire.',
+    'We keep only the account’s random number, in a list and in the server’s log, so that restoring the server cannot bring it back, and for 90 days a fingerprint of each sign-in, so that your other devices can be told. Backups of the whole server that hold your data are destroyed within 30 days.',
   privacyContact: 'Questions: {{email}}',
 
   offlineError: 'You are offline. Connect and try again.',

@@ -101,7 +101,7 @@ export const account: French<typeof english> = {
   deletionPrivacyFirst:
     '« Supprimer mes données », dans Réglages, efface aussitôt les données de cet appareil et, avec un compte connecté, le compte, sa copie dans le cloud et ses sauvegardes.',
   deletionPrivacySecond:
-    'Nous ne gardons que le numéro aléatoire du compte, pour qu’une restauration du serveur ne le fasse pas revenir, et pendant 90 jours une empreinte de chaque connexion, pour prévenir vos autres appareils. Les sauvegardes du serveur entier contiennent vos données jusqu’à leur expiration.',
+    'Nous ne gardons que le numéro aléatoire du compte, dans une liste et dans le journal du serveur, pour qu’une restauration du serveur ne le fasse pas revenir, et pendant 90 jours une empreinte de chaque connexion, pour prévenir vos autres appareils. Les sauvegardes du serveur entier qui contiennent vos données sont détruites sous 30 jours.',
   privacyContact: 'Questions : {{email}}',
 
   offlineError: 'Vous êtes hors ligne. Rétablissez la connexion et réessayez.',
