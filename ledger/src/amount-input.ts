@@ -8,21 +8,32 @@ const SIGN = '[$¢£¤¥\u058f\u060b\u09f3\u0e3f\u17db\u20a0-\u20cf\uffe5]';
 /** A sign with the capitals that qualify it (CA$, $US), or an ISO code. */
 const CURRENCY = `(?:[A-Z]{0,3}${SIGN}[A-Z]{0,3}|[A-Z]{3})`;
 const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY}|${CURRENCY}$`, 'g');
+/** How people write out the usual currencies of the app's languages, after an amount. */
+const SPELLED: Record<string, RegExp> = {
+  EUR: /(?:euros?|евро|יורו|אירו)$/i,
+  ILS: /(?:ש["״]?ח|שקל(?:ים)?|shekels?|шек(?:ел[ья]|елей|\.)?)$/i,
+  RUB: /(?:руб(?:л[ья]|лей)?\.?|р\.?|ro?ubles?)$/i,
+  USD: /(?:dollars?|доллар(?:а|ов)?|דולר(?:ים)?)$/i,
+};
+/** 12€50, as prices are written in French. */
+const SIGN_AS_MARK = /^(\d+)€(\d\d)$/;
 const GROUPED = /^[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}$/;
 const LONGEST_INPUT = 200;
 
 const bare = (text: string): string => text.replace(DIRECTION_MARKS, '').replace(FILLER, '');
 
-/** Drops the sign that the app itself prints, whatever its letters, or else any usual one. */
+/** Drops the sign that the app itself prints, whatever its letters, its name, or any usual sign. */
 function withoutCurrency(text: string, style: MoneyStyle): string {
   const printed = bare(formatMoney(0, style)).replace(/0(?:[.,]00)?/, '');
   const lead = /^[-+\u2212]?/.exec(text)?.[0] ?? '';
   const rest = text.slice(lead.length);
+  const spelled = SPELLED[style.currency];
+  if (spelled?.test(rest)) return lead + rest.replace(spelled, '');
   if (/[A-Za-z\u0400-\u05ff]/.test(printed)) {
     if (rest.startsWith(printed)) return lead + rest.slice(printed.length);
     if (rest.endsWith(printed)) return lead + rest.slice(0, -printed.length);
   }
-  return lead + rest.replace(CURRENCY_AT_AN_END, '');
+  return lead + rest.replace(SIGN_AS_MARK, '$1.$2').replace(CURRENCY_AT_AN_END, '');
 }
 
 /** Splits digits and marks into whole and decimal digits; undefined if they make no number. */
