@@ -4,7 +4,12 @@ import 'moment/locale/fr';
 import 'moment/locale/he';
 import 'moment/locale/ru';
 
-// Importing a locale makes it the global one.
+// "1er janv." and "28 במרץ", as people write them.
+for (const [language, day] of Object.entries({ fr: 'Do MMM YYYY', he: 'D [ב]MMM YYYY' })) {
+  const formats = { ll: day, lll: `${day} HH:mm`, llll: `ddd ${day} HH:mm` };
+  moment.updateLocale(language, { longDateFormat: formats as moment.LongDateFormatSpec });
+}
+// Importing or changing a locale makes it the global one.
 moment.locale('en');
 
 /** Shows a zoneless day, month or local time in one of moment's formats. */

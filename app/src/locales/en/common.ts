@@ -12,6 +12,7 @@ export const common = {
     delete: 'Delete',
     deleted: 'Deleted',
     discard: 'Discard',
+    deletedElsewhere: 'This was deleted on another device or tab. Saving brings it back.',
     discardTitle: 'Discard your changes?',
     discardBody: 'What you typed here has not been saved.',
     done: 'Done',

@@ -11,7 +11,7 @@ export const reminders = {
   noneSchedule: '{{date}}, {{time}}',
   dailySchedule: 'Every day, {{time}}',
   weeklySchedule: 'Every {{weekday}}, {{time}}',
-  monthlySchedule: 'Monthly on day {{day}}, {{time}}',
+  monthlySchedule: 'Monthly on the {{day}}, {{time}}',
   passedNote: 'Done',
   pledgePaidNote: 'Pledge paid',
   pledgeDeletedNote: 'Pledge deleted',

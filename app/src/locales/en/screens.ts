@@ -161,6 +161,7 @@ export const screens = {
     remaining: 'Remaining to give: {{amount}}',
     surplus: 'Surplus: {{amount}}',
     replaces: 'It replaces the ledger on this device. You can go back from Settings.',
+    removes: 'Not in it, and so removed: {{list}}.',
     replacesEverywhere:
       'It replaces your ledger on all your signed-in devices. You can go back from Settings.',
     opened: 'Copy opened',

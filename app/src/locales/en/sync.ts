@@ -8,7 +8,7 @@ export const sync = {
   receiving: 'Receiving records: {{done, number}} so far',
   sending: 'Sending records: {{done, number}} of {{total, number}}',
   notArrived: 'Your cloud ledger has not reached this device yet.',
-  offlineFailure: 'You are offline. Sync will go on when you reconnect.',
+  offlineFailure: 'You are offline. Sync will resume when you reconnect.',
   storageFailure: 'Sync could not save to this device. Free some space and try again.',
   settingsKind: 'Settings',
   periodKind: 'Period',

@@ -15,6 +15,8 @@ export const common: French<typeof english> = {
     delete: 'Supprimer',
     deleted: 'Supprimé',
     discard: 'Abandonner',
+    deletedElsewhere:
+      'Cet élément a été supprimé sur un autre appareil ou dans un autre onglet. L’enregistrer le rétablit.',
     discardTitle: 'Abandonner les modifications ?',
     discardBody: 'Ce que vous avez saisi n’est pas enregistré.',
     done: 'Terminé',
@@ -54,7 +56,7 @@ export const common: French<typeof english> = {
     from: 'Du',
     to: 'Au',
     label: 'Statut',
-    method: 'Moyen',
+    method: 'Paiement',
     name: 'Nom',
     note: 'Note',
     person: 'Pour',

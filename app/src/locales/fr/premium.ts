@@ -22,8 +22,8 @@ export const premium: French<typeof english> = {
   paywallTest: 'Ceci est un achat de test, aucun montant n’est débité.',
   monthlyPrice: 'Par mois',
   yearlyPrice: 'Par an',
-  monthlyBuy: 'Acheter au mois',
-  yearlyBuy: 'Acheter à l’année',
+  monthlyBuy: 'S’abonner au mois',
+  yearlyBuy: 'S’abonner à l’année',
 
   unlockedPurchase: 'Premium est activé',
   pendingPurchase: 'La boutique n’a pas encore confirmé l’achat.',

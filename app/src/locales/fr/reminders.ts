@@ -28,7 +28,7 @@ export const reminders: French<typeof english> = {
   dailyRepeat: 'Chaque jour',
   weeklyRepeat: 'Chaque semaine',
   monthlyRepeat: 'Chaque mois',
-  shortMonths: 'Les mois plus courts, il arrive le dernier jour.',
+  shortMonths: 'Si le mois est plus court, le rappel a lieu le dernier jour.',
   linkHint: 'Un rappel lié ouvre sa promesse et s’arrête dès qu’elle est versée.',
   movedHint: 'Ce moment tombe pendant le silence du chabbat ou d’une fête : l’alerte est déplacée.',
   nextAlert: 'Prochaine alerte',

@@ -32,7 +32,7 @@ export const screens: French<typeof english> = {
     dueAhead: '{{amount}} de la dîme due provient d’écritures datées d’après aujourd’hui.',
     dueLoweredAhead:
       'Des écritures datées d’après aujourd’hui réduisent la dîme due de {{amount}}.',
-    givenAhead: '{{amount}} des dons est daté d’après aujourd’hui.',
+    givenAhead: 'Dons datés d’après aujourd’hui : {{amount}}.',
     yearPassed:
       'Cette période dure depuis un an. Vous pouvez en commencer une nouvelle et reporter le solde.',
     wallet: 'Portefeuille',
@@ -52,7 +52,7 @@ export const screens: French<typeof english> = {
     search: 'Note ou catégorie',
     filters: 'Filtres',
     clearFilters: 'Effacer les filtres',
-    counts: 'Compte pour la dîme',
+    counts: 'Soumis à la dîme',
     notTithed: 'Hors dîme',
     deductible: 'Déductible',
     deductibleHint: 'Réduit le revenu sur lequel la dîme est calculée.',
@@ -171,6 +171,7 @@ export const screens: French<typeof english> = {
     surplus: 'Excédent : {{amount}}',
     replaces:
       'Elle remplace le registre de cet appareil. Vous pourrez revenir en arrière dans Réglages.',
+    removes: 'Ce qui n’y figure pas sera retiré : {{list}}.',
     replacesEverywhere:
       'Elle remplace votre registre sur tous vos appareils connectés. Vous pourrez revenir en arrière dans Réglages.',
     opened: 'Copie ouverte',

@@ -23,7 +23,7 @@ export const reminders: Hebrew<typeof english> = {
   titleExample: 'להפריש מעשר',
   suggestedTitle: 'התחייבות לתשלום',
   time: 'שעה',
-  repeat: 'חזרה',
+  repeat: 'תדירות',
   noneRepeat: 'ללא',
   dailyRepeat: 'יומית',
   weeklyRepeat: 'שבועית',

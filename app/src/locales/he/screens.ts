@@ -161,6 +161,7 @@ export const screens: Hebrew<typeof english> = {
     remaining: 'נותר לתת: {{amount}}',
     surplus: 'עודף: {{amount}}',
     replaces: 'התוכן יחליף את הפנקס שבמכשיר הזה. אפשר לחזור אחורה דרך ההגדרות.',
+    removes: 'מה שאינו כלול בו יוסר: {{list}}.',
     replacesEverywhere: 'התוכן יחליף את הפנקס בכל המכשירים המחוברים. אפשר לחזור אחורה דרך ההגדרות.',
     opened: 'העותק נפתח',
     notOpened: 'לא ניתן לפתוח את הקובץ',

@@ -15,6 +15,8 @@ export const common: Russian<typeof english> = {
     delete: 'Удалить',
     deleted: 'Удалено',
     discard: 'Не сохранять',
+    deletedElsewhere:
+      'Запись удалена на другом устройстве или в другой вкладке. Сохранение вернёт её.',
     discardTitle: 'Выйти без сохранения?',
     discardBody: 'Введённые данные ещё не сохранены.',
     done: 'Готово',

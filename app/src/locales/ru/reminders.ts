@@ -14,7 +14,7 @@ export const reminders: Russian<typeof english> = {
   noneSchedule: '{{date}}, {{time}}',
   dailySchedule: 'Каждый день, {{time}}',
   weeklySchedule: 'Раз в неделю: {{weekday}}, {{time}}',
-  monthlySchedule: 'Каждое {{day}}-е число, {{time}}',
+  monthlySchedule: '{{day}} числа каждого месяца, {{time}}',
   passedNote: 'Прошло',
   pledgePaidNote: 'Обещание выплачено',
   pledgeDeletedNote: 'Обещание удалено',
@@ -46,7 +46,7 @@ export const reminders: Russian<typeof english> = {
   dueAlertsHint: 'В 09:00 в день срока обещания',
   details: 'Имена и суммы в уведомлениях',
   detailsHint: 'Их прочтёт любой, кто увидит ваш экран',
-  quiet: 'Тишина в субботу и праздники',
+  quiet: 'Не беспокоить в шаббат и праздники',
   quietHint:
     'С полудня накануне. Ежедневные напоминания пропускают эти дни, остальные приходят накануне в 09:00.',
   offQuiet: 'Выкл.',

@@ -29,7 +29,7 @@ export function ReminderItem({ reminder, next }: Props): ReactElement {
   const caption = t(`reminders.${repeat}Schedule`, {
     date: format.local(fireAt, 'll'),
     weekday: format.local(fireAt, 'dddd'),
-    day: format.local(fireAt, 'D'),
+    day: format.local(fireAt, 'Do'),
     time: format.local(fireAt, 'LT'),
   });
 
