@@ -1,7 +1,14 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useId, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { size } from '@/constants/theme';
 import { vibrate, type Feel } from '@/helpers/haptics';
+import { isSecondTap } from '@/helpers/second-tap';
 
 interface Props extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress(): void;
@@ -17,6 +24,15 @@ interface KeyPress {
   preventDefault(): void;
 }
 
+let lastPressed: string | undefined;
+
+/** A double tap's second half may fall on a control that its first half brought up, unread. */
+function isMeant(control: string, event: GestureResponderEvent): boolean {
+  if (isSecondTap(event) && control !== lastPressed) return false;
+  lastPressed = control;
+  return true;
+}
+
 /** Whatever can be tapped: it has a role, a thumb's size, and shows that it was pressed. */
 export function Tap({
   onPress,
@@ -26,6 +42,7 @@ export function Tap({
   style,
   ...rest
 }: Props): ReactElement {
+  const id = useId();
   // The web gives the space bar to buttons only.
   const keys = role !== 'button' && {
     onKeyDown(event: KeyPress): void {
@@ -38,7 +55,8 @@ export function Tap({
     <Pressable
       role={role}
       aria-label={label}
-      onPress={() => {
+      onPress={(event) => {
+        if (!isMeant(id, event)) return;
         vibrate(feel);
         onPress();
       }}
