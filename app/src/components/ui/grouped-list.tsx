@@ -5,6 +5,7 @@ import { radius, space } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useReadingOrder } from '@/hooks/use-reading-order';
 import { Hairline, SectionTitle } from '../core/card';
+import { ListCell } from './list-cell';
 
 /** The list is handed this many more rows each time its end comes near, however many there are. */
 const WINDOW = 60;
@@ -93,6 +94,7 @@ export function GroupedList<Item>({
       }
       onCommitLayoutEffect={keepInOrder}
       onEndReached={() => cells.length >= most && setReach({ query, most: most + WINDOW })}
+      CellRendererComponent={ListCell}
       overrideProps={FIRST_DRAW}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
