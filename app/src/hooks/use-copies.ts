@@ -1,5 +1,5 @@
 import { readLedgerFile } from '@tithe/ledger/file-reader';
-import { countsOf, ledgerOf, type Counts, type Ledger } from '@tithe/ledger/ledger';
+import { countsLacking, countsOf, ledgerOf, type Counts, type Ledger } from '@tithe/ledger/ledger';
 import { formatMoney } from '@tithe/ledger/money';
 import { currentFigures } from '@tithe/ledger/periods';
 import { type LedgerRecord } from '@tithe/ledger/records';
@@ -11,7 +11,7 @@ import { notify, notifyFailure } from '@/helpers/notices';
 import { hasAccount } from '@/state/account';
 import { restoreRecords, saveCopy, undoRestore } from '@/state/copies';
 import { confirm, inform } from '@/state/dialog';
-import { useLedgerState } from '@/state/ledger';
+import { ledgerStore, useLedgerState } from '@/state/ledger';
 import { usePreferences } from '@/state/preferences';
 import { useTask, type Task } from './use-task';
 
@@ -46,6 +46,8 @@ export async function offerRestore(
 ): Promise<void> {
   const replacing = useLedgerState.getState().overview !== undefined;
   const lines = contentsOf(ledgerOf(records));
+  const lost = countLines(await ledgerStore.read(({ ledger }) => countsLacking(ledger, records)));
+  if (lost.length > 0) lines.push(t('copy.removes', { list: lost.join(', ') }));
   if (replacing) lines.push(t((await hasAccount()) ? 'copy.replacesEverywhere' : 'copy.replaces'));
   if (!(await confirm({ ...words, lines }))) return;
   await restoreRecords(records);

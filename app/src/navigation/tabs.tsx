@@ -2,7 +2,6 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { type TabRoutes } from '@/constants/routes';
-import { useDirection } from '@/hooks/use-language';
 import { useRoom } from '@/hooks/use-room';
 import { Home } from '@/views/home/home';
 import { deferred, deferredScreen } from './deferred';
@@ -19,8 +18,8 @@ const HomeTab = (): ReactElement => <Home foot={<AdBanner />} />;
 const tabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export function Tabs(): ReactElement {
-  const start = useDirection() === 'rtl' ? 'right' : 'left';
-  const tabBarPosition = useRoom().wide ? start : Platform.OS === 'web' ? 'top' : 'bottom';
+  // 'left' only puts the bar first in a row, which mirrors by itself in Hebrew.
+  const tabBarPosition = useRoom().wide ? 'left' : Platform.OS === 'web' ? 'top' : 'bottom';
   return (
     <Tab.Navigator
       tabBar={tabBar}

@@ -10,20 +10,19 @@ import { Group } from '@/components/core/card';
 import { PickField } from '@/components/form/choice-field';
 import { SettingRow } from '@/components/ui/setting-row';
 import { LANGUAGE_OPTIONS, LANGUAGE_NAMES } from '@/constants/languages';
+import { currentDay } from '@/helpers/clock';
 import { notify, notifyFault } from '@/helpers/notices';
 import { useFormat } from '@/hooks/use-format';
 import { useLedger } from '@/hooks/use-ledger';
 import { ask, confirm } from '@/state/dialog';
 import { edit } from '@/state/ledger';
 import { usePreferences } from '@/state/preferences';
-import { useToday } from '@/state/today';
 
 /** Language, currency, percentage and periods. */
 export function LedgerGroup({ overview }: { overview: Overview }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const today = useToday();
   const currencies = useCurrencyOptions();
   const percentages = usePercentageOptions();
   const opening = useLedger().periods.get(FIRST_PERIOD_ID)?.openingMinor ?? 0;
@@ -54,7 +53,7 @@ export function LedgerGroup({ overview }: { overview: Overview }): ReactElement 
       ],
     });
     if (!reach) return;
-    const from = reach === 'today' ? today : undefined;
+    const from = reach === 'today' ? currentDay() : undefined;
     notify(t('common.saved'), await edit((ledger) => changePercentage(ledger, percentage, from)));
   }
 
