@@ -9,6 +9,7 @@ import { faultText } from '@/helpers/i18n/faults';
 import { notify } from '@/helpers/notices';
 import { confirm } from '@/state/dialog';
 import { edit } from '@/state/ledger';
+import { useStoredValues } from './use-stored-values';
 import { useUnloadWarning } from './use-unload-warning';
 
 export interface Removal {
@@ -21,22 +22,32 @@ export interface Editor {
   save(): void;
   /** Asks, deletes, and offers to undo. */
   remove(removal: Removal): void;
-  /** Why the last write failed. The form keeps what was typed. */
+  /** Why the last write failed, or that the record is gone. The form keeps what was typed. */
   failure: string | undefined;
+}
+
+interface Options<Input, Values> {
+  /** The form's values as the ledger has them now. Undefined for a new or a deleted record. */
+  stored: Input | undefined;
+  afterSave?(values: Values): void;
 }
 
 /** A form's life: checked, stored once, and only then closed; leaving it changed asks first. */
 export function useEditor<Input extends FieldValues, Values>(
   form: UseFormReturn<Input, unknown, Values>,
   rule: (ledger: Ledger, values: Values) => Draft[],
-  afterSave?: (values: Values) => void,
+  { stored, afterSave }: Options<Input, Values>,
 ): Editor {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [failure, setFailure] = useState<string>();
   const phase = useRef<'open' | 'writing' | 'stored'>('open');
+  const [existed] = useState(stored !== undefined);
+  const [closing, setClosing] = useState(false);
+  const deletedElsewhere = existed && !stored && !closing;
 
+  useStoredValues(form, stored);
   useUnloadWarning(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     const leave =
@@ -57,8 +68,10 @@ export function useEditor<Input extends FieldValues, Values>(
     if (phase.current !== 'open') return;
     phase.current = 'writing';
     setFailure(undefined);
+    setClosing(true);
     const undo = await edit(change).catch((error: unknown) => setFailure(faultText(error)));
     phase.current = undo ? 'stored' : 'open';
+    setClosing(undo !== undefined);
     vibrate(undo ? 'success' : 'error');
     if (!undo) return;
     if (navigation.isFocused()) navigation.goBack();
@@ -75,7 +88,7 @@ export function useEditor<Input extends FieldValues, Values>(
     );
 
   return {
-    failure,
+    failure: failure ?? (deletedElsewhere ? t('common.deletedElsewhere') : undefined),
     save: () => void form.handleSubmit(store, () => vibrate('error'))(),
     async remove(removal) {
       if (!(await confirm({ ...removal, action: t('common.delete'), danger: true }))) return;

@@ -39,7 +39,8 @@ export function PaymentForm({ route }: ScreenProps<'PaymentForm'>): ReactElement
   const schema = useMemo(() => paymentSchema(context), [context]);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: initial });
   const rule = (latest: Ledger, values: PaymentValues): Draft[] => savePayment(latest, id, values);
-  const editor = useEditor(form, rule);
+  const stored = existing && findPayment(ledger, id) && paymentInput(ledger, { id }, context);
+  const editor = useEditor(form, rule, { stored });
   const after = usePreview(form.control, schema, rule);
   const remaining = useRemainingFigure(after);
 

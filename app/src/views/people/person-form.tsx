@@ -22,11 +22,12 @@ export function PersonForm({ route }: ScreenProps<'PersonForm'>): ReactElement {
   const ledger = useLedger();
   const [existing] = useState(() => ledger.people.get(route.params?.id ?? ''));
   const [id] = useState(() => existing?.id ?? newId());
-  const form = useForm({
-    resolver: zodResolver(personSchema),
-    defaultValues: { name: existing?.name ?? '', note: existing?.note ?? '' },
+  const held = existing && ledger.people.get(id);
+  const defaultValues = { name: held?.name ?? '', note: held?.note ?? '' };
+  const form = useForm({ resolver: zodResolver(personSchema), defaultValues });
+  const editor = useEditor(form, (latest, values) => savePerson(latest, id, values), {
+    stored: held && defaultValues,
   });
-  const editor = useEditor(form, (latest, values) => savePerson(latest, id, values));
   const name = useField(form.control, 'name');
   const note = useField(form.control, 'note');
 

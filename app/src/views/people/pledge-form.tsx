@@ -9,7 +9,7 @@ import {
 import { amountText } from '@tithe/ledger/money';
 import { standingOf } from '@tithe/ledger/pledges';
 import { LABELS, removal, type Label } from '@tithe/ledger/records';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MethodField, NoteField, PersonField } from '@/components/cards/ledger-fields';
@@ -35,24 +35,31 @@ export function PledgeForm({ route }: ScreenProps<'PledgeForm'>): ReactElement {
   const ledger = useLedger();
   const [existing] = useState(() => ledger.pledges.get(route.params?.id ?? ''));
   const [ids] = useState(() => ({ pledge: existing?.id ?? newId(), payment: newId() }));
-  const standing = existing && standingOf(existing, ledger);
+  const held = existing && ledger.pledges.get(existing.id);
+  const standing = existing && standingOf(held ?? existing, ledger);
   const paidBefore = standing?.paidMinor ?? 0;
-  const schema = useMemo(() => pledgeSchema(context, paidBefore), [context, paidBefore]);
+  const schema = pledgeSchema(context, paidBefore);
   const stored = pledgeInput(standing, route.params?.personId, context);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: stored });
   const { isSubmitted } = useFormState({ control: form.control });
-  const editor = useEditor(
-    form,
-    (latest, values) => savePledge(latest, ids, values, context),
-    ({ dueDate }) => dueDate && void askForAlerts(),
-  );
+  const editor = useEditor(form, (latest, values) => savePledge(latest, ids, values, context), {
+    stored: held && stored,
+    afterSave: ({ dueDate }) => dueDate && void askForAlerts(),
+  });
+  const [chosenDeferred, setDeferred] = useState<boolean>();
+  const deferred = chosenDeferred ?? standing?.pledge.deferred ?? false;
 
-  // A payment recorded from here, or on another device, shows in these two fields at once.
+  // A payment recorded from here, or on another device, replaces a paid amount that was typed.
   const { resetField } = form;
-  useEffect(() => {
-    resetField('paidMinor', { defaultValue: stored.paidMinor });
-    resetField('label', { defaultValue: stored.label });
-  }, [resetField, stored.paidMinor, stored.label]);
+  useEffect(
+    () => resetField('paidMinor', { defaultValue: stored.paidMinor }),
+    [resetField, stored.paidMinor],
+  );
+  const relabel = useEffectEvent(() => {
+    const { label } = typedSums(form.getValues(), deferred, context);
+    if (label) form.setValue('label', label, { shouldDirty: true });
+  });
+  useEffect(() => relabel(), [stored.amountMinor, stored.paidMinor, stored.label]);
 
   const amount = useField(form.control, 'amountMinor');
   const person = useField(form.control, 'person');
@@ -61,7 +68,6 @@ export function PledgeForm({ route }: ScreenProps<'PledgeForm'>): ReactElement {
   const paid = useField(form.control, 'paidMinor');
   const method = useField(form.control, 'method');
   const note = useField(form.control, 'note');
-  const [deferred, setDeferred] = useState(existing?.deferred ?? false);
   const typed = { amountMinor: amount.value, paidMinor: paid.value };
   const sums = typedSums(typed, deferred, context);
 

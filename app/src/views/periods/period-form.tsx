@@ -38,13 +38,13 @@ export function PeriodForm({ route }: ScreenProps<'PeriodForm'>): ReactElement {
   });
   const first = id === FIRST_PERIOD_ID;
   const schema = useMemo(() => periodSchema(ledger, id, context), [ledger, id, context]);
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: periodInput(ledger, id, context),
-  });
+  const defaultValues = periodInput(ledger, id, context);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const rule = (latest: Ledger, values: PeriodValues): Draft[] =>
     savePeriod(latest, id, values, context.today);
-  const editor = useEditor(form, rule);
+  const editor = useEditor(form, rule, {
+    stored: ledger.periods.has(id ?? '') ? defaultValues : undefined,
+  });
   const figure = useRemainingFigure(usePreview(form.control, schema, rule));
   const percentages = usePercentageOptions();
 

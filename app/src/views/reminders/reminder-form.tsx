@@ -20,8 +20,8 @@ import { FormPage } from '@/components/form/form-page';
 import { TextField } from '@/components/form/text-field';
 import { optionsOf } from '@/components/ui/chips';
 import { type ScreenProps } from '@/constants/routes';
-import { newId } from '@/helpers/ids';
 import { readClock } from '@/helpers/clock';
+import { newId } from '@/helpers/ids';
 import { pledgeText, whenText } from '@/helpers/notifier/wording';
 import { usePlanInput } from '@/hooks/use-alerts';
 import { useEditor } from '@/hooks/use-editor';
@@ -74,11 +74,11 @@ export function ReminderForm({ route }: ScreenProps<'ReminderForm'>): ReactEleme
   });
   const form = useForm({ resolver, defaultValues });
   const { isSubmitted } = useFormState({ control: form.control });
-  const editor = useEditor(
-    form,
-    (latest, values) => saveReminder(latest, id, values),
-    () => void askForAlerts(),
-  );
+  const held = existing && input.ledger.reminders.get(id);
+  const editor = useEditor(form, (latest, values) => saveReminder(latest, id, values), {
+    stored: held && reminderInput(held, input),
+    afterSave: () => void askForAlerts(),
+  });
 
   const title = useField(form.control, 'title');
   const date = useField(form.control, 'date');

@@ -47,7 +47,8 @@ export function TransactionForm({ route }: ScreenProps<'TransactionForm'>): Reac
   });
   const rule = (latest: Ledger, values: TransactionValues): Draft[] =>
     saveTransaction(latest, id, values, context);
-  const editor = useEditor(form, rule);
+  const held = existing && findTransaction(ledger, id);
+  const editor = useEditor(form, rule, { stored: held && transactionInput(held, context) });
   const figure = useRemainingFigure(usePreview(form.control, schema, rule));
 
   const type = useField(form.control, 'type');
