@@ -39,9 +39,7 @@ export const nameField = z
   .refine(fits(MAX_NAME_LENGTH), because('nameTooLong'));
 export const categoryField = z.string().refine(fits(MAX_NAME_LENGTH), because('nameTooLong'));
 export const noteField = z.string().refine(fits(MAX_NOTE_LENGTH), because('noteTooLong'));
-const localTimeField = z
-  .string(because('dateInvalid'))
-  .refine(isLocalTime, because('dateInvalid'));
+const localTimeField = z.string(because('dateInvalid')).refine(isLocalTime, because('dateInvalid'));
 const currencyField = z.string().regex(/^[A-Z]{3}$/);
 const instantField = z.number().int().min(0).max(LAST_INSTANT);
 
