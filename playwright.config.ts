@@ -7,7 +7,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   // A percentage would count cores that this process may not use.
-  workers: Math.ceil(availableParallelism() / 2),
+  workers: Math.ceil(availableParallelism() * 0.75),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

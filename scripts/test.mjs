@@ -6,7 +6,6 @@ import { installChromium } from './browser.mjs';
 import { buildAll, exportApp } from './build.mjs';
 import { installPackages, root, run } from './setup.mjs';
 
-/** Jest and Playwright each take half of the cores. */
 const AT_ONCE = 2;
 
 /** The longest comes first, and the others pass beside it. */
