@@ -148,7 +148,7 @@ export const screens: Russian<typeof english> = {
     data: 'Ваши данные',
     deleteData: 'Удалить мои данные',
     about: 'О приложении',
-    privacy: 'Конфиденциальность',
+    privacy: 'Защита данных',
     version: 'Версия',
     notABank:
       'Tithe Tracking — личный органайзер, а не банк. Приложение не переводит деньги и не связано с банковскими счетами.',
