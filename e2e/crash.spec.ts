@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:https';
 import { text } from 'node:stream/consumers';
+import { version } from '../package.json';
 import { testCertificate } from '../server/test/support/certificate';
 import { addPledge, addTransaction, byId, download, onboard, tap } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -58,6 +59,12 @@ test('a crash offers a retry and a copy, and its report holds nothing of the use
   await tap(page, 'retry', 'tab-people');
   await expect(byId(page, 'person-row')).toContainText('Miriam');
   collector.server.close();
+});
+
+test('Settings shows the version of the package', async ({ page }) => {
+  await onboard(page);
+  await tap(page, 'tab-settings');
+  await expect(byId(page, 'version')).toContainText(version);
 });
 
 test('support shows its address, and copies it', async ({ page, context, startServer }) => {
