@@ -26,6 +26,7 @@ const APP = [
   'assets',
   'public',
   'index.ts',
+  'warm-up.ts',
   'app.config.ts',
   'babel.config.js',
   'metro.config.js',

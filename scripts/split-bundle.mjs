@@ -27,9 +27,10 @@ function divided(modules) {
 
 /**
  * Replaces the entry bundle by parts that are compiled side by side. Blank lines keep each module
- * on its line of the bundle, so that the bundle's source map fits them all.
+ * on its line of the bundle, so that the bundle's source map fits them all. The `opening` script
+ * runs before any other.
  */
-export function splitEntryBundle(folder) {
+export function splitEntryBundle(folder, opening) {
   const page = path.join(folder, 'index.html');
   const html = readFileSync(page, 'utf8');
   const [tag, address] = ENTRY_TAG.exec(html);
@@ -42,11 +43,11 @@ export function splitEntryBundle(folder) {
     above += linesIn(part);
     return script;
   });
-  const tags = [...parts, first + calls].map((script) => {
+  const [lead, ...tags] = [opening, ...parts, first + calls].map((script) => {
     const hash = createHash('sha256').update(script).digest('hex').slice(0, 32);
     const part = `${path.posix.dirname(address)}/start-${hash}.js`;
     writeFileSync(path.join(folder, part), script);
     return tag.replace(address, part);
   });
-  writeFileSync(page, html.replace(tag, tags.join('')));
+  writeFileSync(page, html.replace(tag, tags.join('')).replace('<script', `${lead}<script`));
 }

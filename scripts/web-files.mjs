@@ -42,6 +42,12 @@ export async function buildServiceWorker(folder) {
   });
 }
 
+async function warmUpScript() {
+  const { transform } = await import('esbuild');
+  const source = readFileSync(path.join(root, 'app/warm-up.ts'));
+  return (await transform(source, { loader: 'ts', format: 'iife', minify: true })).code;
+}
+
 function precompress(folder) {
   const files = fixedFiles(folder).filter((name) => COMPRESSIBLE.test(name));
   return Promise.all(
@@ -56,7 +62,7 @@ function precompress(folder) {
 
 export async function finishWebBuild(folder) {
   rmSync(path.join(folder, 'metadata.json'));
-  splitEntryBundle(folder);
+  splitEntryBundle(folder, await warmUpScript());
   await buildServiceWorker(folder);
   await precompress(folder);
 }

@@ -2,7 +2,7 @@ import './plural-rules';
 import { type Language } from '@tithe/ledger/records';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { resources } from '@/locales';
+import { firstResources } from '@/locales/first-screen';
 
 const HEBREW_LETTER = /[\u05d0-\u05ea]/;
 const LEFT_TO_RIGHT_LETTER = /[A-Za-z\u00c0-\u024f\u0400-\u04ff]/;
@@ -16,7 +16,7 @@ function isolate(value: string): string {
 }
 
 void i18n.use(initReactI18next).init({
-  resources,
+  resources: firstResources,
   lng: 'en' satisfies Language,
   fallbackLng: false,
   initAsync: false,

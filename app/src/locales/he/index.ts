@@ -1,9 +1,7 @@
 import { account } from './account';
-import { common } from './common';
-import { faults } from './faults';
+import { firstScreen } from './first-screen';
 import { premium } from './premium';
 import { reminders } from './reminders';
-import { screens } from './screens';
 import { sync } from './sync';
 
-export const he = { ...common, ...screens, ...faults, account, premium, reminders, sync };
+export const he = { ...firstScreen, account, premium, reminders, sync };

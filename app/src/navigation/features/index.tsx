@@ -1,4 +1,5 @@
 import '@/helpers/strict-policy';
+import '@/helpers/i18n/all-strings';
 import { type ReactElement } from 'react';
 import { DialogHost } from '@/components/ui/dialog-host';
 import { account } from './account';
