@@ -18,6 +18,8 @@ const SPELLED: Record<string, RegExp> = {
 /** 12€50, as prices are written in French. */
 const SIGN_AS_MARK = /^(\d+)€(\d\d)$/;
 const GROUPED = /^[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}$/;
+/** 100 50 may be 100.50 or 10,050: thousands come in threes. */
+const SPACE_AS_MARK = /\d\s+\d\d?\D*$/;
 const LONGEST_INPUT = 200;
 
 const bare = (text: string): string => text.replace(DIRECTION_MARKS, '').replace(FILLER, '');
@@ -63,6 +65,7 @@ export function parseAmount(typed: string, style: MoneyStyle, least = 1): number
   if (!parts) return new Refusal('amountNotNumber');
   const [whole, decimals] = parts;
   if (decimals.length > 2) return new Refusal('amountDecimals');
+  if (decimals === '' && SPACE_AS_MARK.test(typed)) return new Refusal('amountSpace');
 
   const minor = Number(whole + decimals.padEnd(2, '0'));
   if (/^[-\u2212]/.test(signed) || minor < least) return new Refusal('amountTooSmall');

@@ -3,6 +3,7 @@ export type RefusalCode =
   | 'amountEmpty'
   | 'amountNotNumber'
   | 'amountDecimals'
+  | 'amountSpace'
   | 'amountNotWhole'
   | 'amountTooSmall'
   | 'amountTooLarge'

@@ -14,6 +14,7 @@ export const faults = {
   refusal: {
     amountEmpty: 'Enter an amount.',
     amountNotNumber: 'This is not a number. Type digits, such as 1250.50.',
+    amountSpace: 'A space before the last digits is unclear. Remove it, or type a decimal point.',
     amountDecimals: 'An amount has two decimals at most. For thousands, leave the mark out.',
     amountNotWhole: 'In a file, an amount is a whole number of hundredths: 1250 for 12.50.',
     amountTooSmall: 'The smallest amount is 0.01.',

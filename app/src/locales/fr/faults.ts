@@ -16,6 +16,8 @@ export const faults: French<typeof english> = {
   refusal: {
     amountEmpty: 'Saisissez un montant.',
     amountNotNumber: 'Ce n’est pas un nombre. Saisissez des chiffres, par exemple 1250,50.',
+    amountSpace:
+      'L’espace avant les derniers chiffres est ambigu. Retirez-le, ou saisissez une virgule.',
     amountDecimals:
       'Un montant a deux décimales au plus. Pour les milliers, omettez le séparateur.',
     amountNotWhole:
