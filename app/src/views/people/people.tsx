@@ -23,7 +23,8 @@ import { SearchBox } from '@/components/ui/search-box';
 import { SortChip } from '@/components/ui/sort-chip';
 import { useFormat } from '@/hooks/use-format';
 import { useLanguage } from '@/hooks/use-language';
-import { useLedger } from '@/hooks/use-ledger';
+import { useTabLedger } from '@/hooks/use-ledger';
+import { useRevealAdded } from '@/hooks/use-reveal-added';
 import { useToday } from '@/state/today';
 
 function RecipientItem({ recipient }: { recipient: Recipient }): ReactElement {
@@ -61,11 +62,11 @@ export function People(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const ledger = useLedger();
+  const ledger = useTabLedger();
   const [text, setText] = useState('');
   const [label, setLabel] = useState<Label>();
   const [sort, setSort] = useState<PeopleQuery['sort']>('name');
-  const add = (): void => navigation.navigate('PersonForm');
+  const [searchKey, setSearchKey] = useState(0);
 
   const query = useMemo(() => ({ text, label, sort }), [text, label, sort]);
   const sections = useMemo(
@@ -73,9 +74,25 @@ export function People(): ReactElement {
     [ledger, query, language, t],
   );
 
+  const all = recipientsOf(ledger).size;
+  const beforeAdding = useRevealAdded({ all, shown: sections[0]?.items.length ?? 0 }, () => {
+    setText('');
+    setSearchKey(searchKey + 1);
+    setLabel(undefined);
+  });
+  const add = (): void => {
+    beforeAdding();
+    navigation.navigate('PersonForm');
+  };
+
   const controls = (
     <>
-      <SearchBox label={t('person.search')} onSearch={setText} testID="people-search" />
+      <SearchBox
+        key={searchKey}
+        label={t('person.search')}
+        onSearch={setText}
+        testID="people-search"
+      />
       <ChipStrip>
         <SortChip
           options={optionsOf(PEOPLE_SORTS, 'sort', (value) => t(`sort.${value}`))}
@@ -96,7 +113,7 @@ export function People(): ReactElement {
     </>
   );
   const empty =
-    recipientsOf(ledger).size > 0 ? (
+    all > 0 ? (
       <EmptyState icon="search" title={t('common.noMatch')} body={t('common.noMatchHint')} />
     ) : (
       <EmptyState icon="people" title={t('person.empty')} body={t('person.emptyHint')}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { countsOf } from '@tithe/ledger/ledger';
 import { type Transaction } from '@tithe/ledger/records';
 import {
   queryTransactions,
@@ -19,7 +20,8 @@ import { RoundButton } from '@/components/ui/round-button';
 import { SearchBox } from '@/components/ui/search-box';
 import { SortChip } from '@/components/ui/sort-chip';
 import { useFormat } from '@/hooks/use-format';
-import { useLedger } from '@/hooks/use-ledger';
+import { useTabLedger } from '@/hooks/use-ledger';
+import { useRevealAdded } from '@/hooks/use-reveal-added';
 import { FilterSheet } from './filter-sheet';
 
 const idOf = ({ id }: Transaction): string => id;
@@ -31,12 +33,13 @@ export function Transactions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { days } = useLedger();
+  const ledger = useTabLedger();
+  const { days } = ledger;
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<TransactionFilters>({});
   const [sort, setSort] = useState<TransactionQuery['sort']>('newest');
   const [filtering, setFiltering] = useState(false);
-  const add = (): void => navigation.navigate('TransactionForm');
+  const [searchKey, setSearchKey] = useState(0);
 
   const query = useMemo(() => ({ ...filters, text, sort }), [filters, text, sort]);
   const sections = useMemo(
@@ -60,10 +63,22 @@ export function Transactions(): ReactElement {
     [days, query, format, t],
   );
 
+  const all = countsOf(ledger).transactions;
+  const shown = sections.reduce((count, { items }) => count + items.length, 0);
+  const beforeAdding = useRevealAdded({ all, shown }, () => {
+    setText('');
+    setSearchKey(searchKey + 1);
+    setFilters({});
+  });
+  const add = (): void => {
+    beforeAdding();
+    navigation.navigate('TransactionForm');
+  };
+
   const active = Object.values(filters).filter(Boolean).length;
   const controls = (
     <>
-      <SearchBox label={t('transaction.search')} onSearch={setText} />
+      <SearchBox key={searchKey} label={t('transaction.search')} onSearch={setText} />
       <ChipStrip>
         <Chip
           icon="funnel"
@@ -80,21 +95,26 @@ export function Transactions(): ReactElement {
       </ChipStrip>
     </>
   );
-  const empty = days.some((day) => day.transactions.length > 0) ? (
-    <EmptyState icon="search" title={t('common.noMatch')} body={t('common.noMatchHint')}>
-      {active > 0 && (
-        <Button look="plain" title={t('transaction.clearFilters')} onPress={() => setFilters({})} />
-      )}
-    </EmptyState>
-  ) : (
-    <EmptyState
-      icon="swap-vertical"
-      title={t('transaction.empty')}
-      body={t('transaction.emptyHint')}
-    >
-      <Button title={t('common.add')} icon="add" onPress={add} testID="add-first-transaction" />
-    </EmptyState>
-  );
+  const empty =
+    all > 0 ? (
+      <EmptyState icon="search" title={t('common.noMatch')} body={t('common.noMatchHint')}>
+        {active > 0 && (
+          <Button
+            look="plain"
+            title={t('transaction.clearFilters')}
+            onPress={() => setFilters({})}
+          />
+        )}
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="swap-vertical"
+        title={t('transaction.empty')}
+        body={t('transaction.emptyHint')}
+      >
+        <Button title={t('common.add')} icon="add" onPress={add} testID="add-first-transaction" />
+      </EmptyState>
+    );
 
   return (
     <Page
