@@ -12,9 +12,17 @@ export interface Notice {
   action?: { label: string; run(): void };
 }
 
+let briefUntil = 0;
+
 function show(notice: Notice): void {
   const long = notice.failed || notice.action || notice.text.length > 40;
+  briefUntil = long ? 0 : Date.now() + BRIEF_MS;
   Toast.show({ type: 'notice', props: notice, visibilityTime: long ? LONG_MS : BRIEF_MS });
+}
+
+/** Over a form that has just opened, the last one's "Saved" would mislead. */
+export function hideBriefNotice(): void {
+  if (Date.now() < briefUntil) Toast.hide();
 }
 
 /** A passing message. With `undo`, it offers to take the change back. */

@@ -1,12 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type Ledger } from '@tithe/ledger/ledger';
 import { type Draft } from '@tithe/ledger/records';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { vibrate } from '@/helpers/haptics';
 import { faultText } from '@/helpers/i18n/faults';
-import { notify } from '@/helpers/notices';
+import { hideBriefNotice, notify } from '@/helpers/notices';
 import { confirm } from '@/state/dialog';
 import { edit } from '@/state/ledger';
 import { useStoredValues } from './use-stored-values';
@@ -47,6 +47,7 @@ export function useEditor<Input extends FieldValues, Values>(
   const [closing, setClosing] = useState(false);
   const deletedElsewhere = existed && !stored && !closing;
 
+  useEffect(hideBriefNotice, []);
   useStoredValues(form, stored);
   useUnloadWarning(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Page } from '@/components/core/page';
 import { Text } from '@/components/core/text';
+import { hideBriefNotice } from '@/helpers/notices';
 import { Loss, Point, Topic } from './points';
 
 /** What the two deletion screens share. */
@@ -14,6 +15,7 @@ interface PageProps {
 }
 
 export function DeletionPage(props: PageProps): ReactElement {
+  useEffect(hideBriefNotice, []);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Page exit="back" {...props} />

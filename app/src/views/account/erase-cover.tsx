@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Directed } from '@/components/core/direction';
 import { Text } from '@/components/core/text';
 import { Button } from '@/components/ui/button';
 import { space } from '@/constants/theme';
@@ -34,7 +35,17 @@ function Erasing(): ReactElement {
 
 /** Hides the app while an erase is under way, since whatever was entered then would be lost. */
 export function EraseCover(): ReactElement | null {
-  return useAccount((account) => account.erasing) ? <Erasing /> : null;
+  const { t } = useTranslation();
+  if (!useAccount((account) => account.erasing)) return null;
+  // iOS shows one modal at a time, and a sheet may be open. There the view itself is modal.
+  if (Platform.OS === 'ios') return <Erasing />;
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={t('account.erasing')}>
+      <Directed>
+        <Erasing />
+      </Directed>
+    </Modal>
+  );
 }
 
 const styles = StyleSheet.create({

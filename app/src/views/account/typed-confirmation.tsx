@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/core/text';
 import { Button } from '@/components/ui/button';
@@ -13,11 +13,19 @@ import { vibrate } from '@/helpers/haptics';
 import { usePalette } from '@/hooks/use-palette';
 import { useTask } from '@/hooks/use-task';
 
-/** A panel pinned to the bottom of a deletion screen. */
+/** A panel pinned to the bottom of a deletion screen. It scrolls if large text fills it. */
 export function DeletionDock({ children }: { children: ReactNode }): ReactElement {
   const backgroundColor = usePalette().card;
   const paddingBottom = useSafeAreaInsets().bottom + space.gutter;
-  return <View style={[styles.dock, { backgroundColor, paddingBottom }]}>{children}</View>;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={[styles.dock, { backgroundColor }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 interface Props {
@@ -88,11 +96,13 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: width.column,
-    padding: space.gutter,
-    gap: space.s,
+    maxHeight: '50%',
+    flexGrow: 0,
+    flexShrink: 0,
     borderTopStartRadius: radius.card,
     borderTopEndRadius: radius.card,
     boxShadow: shadow.raised,
   },
+  content: { padding: space.gutter, gap: space.s },
   field: { borderWidth: 1, paddingHorizontal: space.m },
 });
