@@ -1,11 +1,17 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
+
+const esbuild = require.resolve('./scripts/jest-transform.cjs');
+/** Looking a global up in Jest's sandbox is slow, so these are handed to each module. */
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Number', 'Object'];
 
 const onNode = (displayName, folder) => ({
   displayName,
   testEnvironment: 'node',
+  sandboxInjectedGlobals,
   roots: [`<rootDir>/${folder}`],
   testMatch: ['**/*.test.ts'],
-  transform: { '\\.(ts|m?js)$': '<rootDir>/scripts/jest-transform.cjs' },
+  transform: { '\\.(ts|m?js)$': esbuild },
   transformIgnorePatterns: ['/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj)/)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
 });
@@ -15,6 +21,12 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: path.join(__dirname, 'app'),
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  sandboxInjectedGlobals,
+  // These libraries need nothing of Babel, which is many times slower.
+  transform: {
+    '/node_modules/(@react-navigation|@sentry|@shopify|react-native-reanimated).*\\.(js|tsx?)$':
+      esbuild,
+  },
   setupFiles: ['<rootDir>/test/phone-setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
@@ -26,7 +38,7 @@ const onPhone = (platform) => ({
 /** `*.test.ts` runs on plain Node; the app's `*.test.tsx` runs under both phone presets. */
 module.exports = {
   testTimeout: 300_000,
-  maxWorkers: '50%',
+  maxWorkers: Math.ceil(availableParallelism() * 0.75),
   projects: [
     onNode('ledger', 'ledger'),
     onNode('server', 'server'),

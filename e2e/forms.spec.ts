@@ -10,10 +10,11 @@ import {
   setLanguage,
   tap,
 } from './support/app';
-import { expect, test } from './support/fixtures';
+import { expect, NO_SERVICE_WORKER, test } from './support/fixtures';
 
 /** What happens around an open form or question: other tabs, double taps and the clock. */
 
+test.use(NO_SERVICE_WORKER);
 test.beforeEach(({ page }) => onboard(page));
 
 async function secondTab(page, address = '/') {
@@ -139,4 +140,16 @@ test('in Hebrew a wide window has its tabs on the right', async ({ page }) => {
   await setLanguage(page, 'he');
   expect((await byId(page, 'tab-home').boundingBox()).x).toBeGreaterThan(900);
   await expect(byId(page, 'periods')).toContainText('1 בינו׳');
+});
+
+test('a form opens clear of the last one’s "Saved", but leaves an Undo in reach', async ({
+  page,
+}) => {
+  await addTransaction(page, '10');
+  await tap(page, 'transaction-row');
+  await byId(page, 'delete').waitFor();
+  await expect(byId(page, 'notice')).toHaveCount(0, { timeout: 1_000 });
+  await tap(page, 'delete', 'confirm', 'give-now');
+  await expect(byId(page, 'amount')).toBeVisible();
+  await expect(byId(page, 'undo')).toBeVisible();
 });

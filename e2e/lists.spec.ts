@@ -1,7 +1,18 @@
 import { readFileSync } from 'node:fs';
-import { addTransaction, byId, onboard, openCopy, setLanguage, tap } from './support/app';
-import { expect, test } from './support/fixtures';
+import {
+  addPerson,
+  addPledge,
+  addTransaction,
+  byId,
+  onboard,
+  openCopy,
+  save,
+  setLanguage,
+  tap,
+} from './support/app';
+import { expect, NO_SERVICE_WORKER, test } from './support/fixtures';
 
+test.use(NO_SERVICE_WORKER);
 test.beforeEach(({ page }) => onboard(page));
 
 /** Rows from top to bottom: the list reuses its cells, so their order in the page means nothing. */
@@ -34,6 +45,39 @@ test('acceptance check 6: Search and sort', async ({ page }) => {
   await tap(page, 'tab-transactions');
   await byId(page, 'search').fill('SALAIRE');
   await expectRows(page, 'transaction-row', ['900,00']);
+});
+
+test('a search outlives a new entry that matches it, and gives way to one that does not', async ({
+  page,
+}) => {
+  await addTransaction(page, '10', { note: 'rent' });
+  await tap(page, 'tab-transactions');
+  await byId(page, 'search').fill('wage');
+  const addNoted = async (note) => {
+    await tap(page, 'new-transaction');
+    await byId(page, 'amount').fill('20');
+    await byId(page, 'note').fill(note);
+    await save(page);
+  };
+  await addNoted('wages');
+  await expectRows(page, 'transaction-row', ['wages']);
+  await addNoted('gift');
+  await expectRows(page, 'transaction-row', ['gift', 'wages', 'rent']);
+  await expect(byId(page, 'search')).toHaveValue('');
+
+  await tap(page, 'tab-people', 'filter-paid');
+  await addPerson(page, 'Food bank');
+  await expectRows(page, 'person-row', ['Food bank']);
+});
+
+test('a tab shows what changed while another was chosen', async ({ page }) => {
+  await tap(page, 'tab-transactions', 'tab-people');
+  await addTransaction(page, '10', { note: 'wages' });
+  await addPledge(page, 'Food bank', '18');
+  await tap(page, 'tab-transactions');
+  await expectRows(page, 'transaction-row', ['wages']);
+  await tap(page, 'tab-people');
+  await expectRows(page, 'person-row', ['€18.00']);
 });
 
 test('a list that was emptied behind a form fills again', async ({ page }) => {

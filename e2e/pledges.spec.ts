@@ -8,8 +8,9 @@ import {
   savedCopy,
   tap,
 } from './support/app';
-import { expect, test } from './support/fixtures';
+import { expect, NO_SERVICE_WORKER, test } from './support/fixtures';
 
+test.use(NO_SERVICE_WORKER);
 test.beforeEach(({ page }) => onboard(page));
 
 async function pay(page, amount) {

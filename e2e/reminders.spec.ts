@@ -1,6 +1,6 @@
 import { type Page } from '@playwright/test';
 import { addPledge, byId, expectAccessible, onboard, openCopy, save, tap } from './support/app';
-import { expect, test } from './support/fixtures';
+import { expect, NO_SERVICE_WORKER, test } from './support/fixtures';
 
 const NOON = new Date('2027-01-06T12:00:00+01:00');
 
@@ -43,6 +43,7 @@ async function fillReminder(page: Page, title: string, localTime: string) {
   await byId(page, 'time').fill(localTime.slice(11));
 }
 
+test.use(NO_SERVICE_WORKER);
 test.beforeEach(async ({ context, page }) => {
   await context.clock.install({ time: NOON });
   await context.addInitScript(watchNotifications);

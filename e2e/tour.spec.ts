@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { accessFaults, byId, tap } from './support/app';
-import { expect, test } from './support/fixtures';
+import { expect, NO_SERVICE_WORKER, test } from './support/fixtures';
 import { layoutFaults, setTextScale } from './support/layout';
 import { LEGS } from './support/tour';
 
@@ -22,7 +22,7 @@ for (const view of VIEWS) {
 
   test.describe(view, () => {
     const viewport = { width: Number(width), height: Number(height) };
-    test.use({ viewport, colorScheme, serviceWorkers: 'block' });
+    test.use({ viewport, colorScheme, ...NO_SERVICE_WORKER });
 
     for (const [leg, walk] of Object.entries(LEGS)) {
       test(`${leg}: each screen is accessible and whole`, async ({ page, server, account }) => {

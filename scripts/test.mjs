@@ -4,11 +4,11 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { installChromium } from './browser.mjs';
 import { buildAll, exportApp } from './build.mjs';
-import { installPackages, root, run } from './setup.mjs';
+import { installPackages, root, run, toolEnv } from './setup.mjs';
 
 const AT_ONCE = 2;
 
-/** The longest comes first, and the others pass beside it. */
+/** The longest comes first, and the others pass beside it. The last can use every core. */
 const STEPS = {
   async browser() {
     installChromium();
@@ -19,19 +19,21 @@ const STEPS = {
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types: () =>
     ['ledger', 'server', 'app', 'app/service-worker'].forEach((name) => run('tsc', ['-p', name])),
-  unit: () => run('jest', []),
   phones() {
     // Hermes's compiler has no build for Linux on Arm.
     const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
     exportApp(['android', 'ios'], path.join(root, '.cache', 'phones'), ...flags);
   },
+  unit: () => run('jest', []),
 };
 
 /** Runs a step in a process of its own, with its name on each line, and says whether it passed. */
 async function passes(name) {
   const began = Date.now();
   const say = (line) => console.log(`${name.padEnd(7)} | ${line}`);
-  const child = spawn(process.execPath, [process.argv[1], name]);
+  const child = spawn(process.execPath, [process.argv[1], name], {
+    env: { ...process.env, ...toolEnv },
+  });
   for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', say);
   const [status] = await once(child, 'close');
   say(`${status === 0 ? 'Passed' : 'Failed'} in ${Math.round((Date.now() - began) / 1000)} s.`);

@@ -1,8 +1,28 @@
 import { type LaunchOptions } from '@playwright/test';
 import { testCertificate } from '../../server/test/support/certificate';
 
+const UNWANTED_FEATURES = [
+  // Each new window would load these two, a quarter of a short test's work.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Only the last such flag counts, so what is needed of Playwright's own is repeated.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+export const LIGHT_WINDOWS = `--disable-features=${UNWANTED_FEATURES.join()}`;
+
 /** A Chromium that calls nobody by itself, and trusts the test servers' one key. */
-export async function chromiumOptions(): Promise<LaunchOptions> {
+export async function chromiumOptions(...more: string[]): Promise<LaunchOptions> {
   // Playwright compiles this file to CommonJS, which reaches an ES module only in this way.
   const { findChromium } = await import('../../scripts/browser.mjs');
   const { fingerprint } = await testCertificate();
@@ -16,6 +36,7 @@ export async function chromiumOptions(): Promise<LaunchOptions> {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      ...more,
     ],
   };
 }

@@ -5,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { chromiumOptions } from './chromium';
+import { chromiumOptions, LIGHT_WINDOWS } from './chromium';
 import { newAccount, startBuiltServer, type Account, type ServerProcess } from './server';
 
 interface TestFixtures {
@@ -27,7 +27,8 @@ export const test = base.extend<TestFixtures, { server: ServerProcess }>({
     { scope: 'worker' },
   ],
   launchOptions: [
-    async ({ launchOptions }, use) => use({ ...launchOptions, ...(await chromiumOptions()) }),
+    async ({ launchOptions }, use) =>
+      use({ ...launchOptions, ...(await chromiumOptions(LIGHT_WINDOWS)) }),
     { scope: 'worker' },
   ],
   baseURL: ({ server }, use) => use(server.appUrl),
@@ -58,5 +59,8 @@ export const test = base.extend<TestFixtures, { server: ServerProcess }>({
     await Promise.all(servers.map((server) => server.close()));
   },
 });
+
+/** For specs that have nothing to do with the network: installing the worker costs most of a second. */
+export const NO_SERVICE_WORKER = { serviceWorkers: 'block' } as const;
 
 export { expect } from '@playwright/test';

@@ -21,6 +21,18 @@ const EXAMPLE_DAY = new Date('2027-01-06T12:00+01:00');
 
 const tapFirst = (page: Page, id: string) => byId(page, id).first().click();
 
+async function typeTheWord(page: Page) {
+  const word = byId(page, 'typed-confirmation');
+  await word.fill(await word.getAttribute('placeholder'));
+}
+
+const failStorage = (page: Page, method: 'put' | 'delete') =>
+  page.evaluate((name) => {
+    IDBObjectStore.prototype[name] = () => {
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  }, method);
+
 export async function openExample(page: Page, language: string) {
   await page.clock.setSystemTime(EXAMPLE_DAY);
   await page.goto('/');
@@ -104,6 +116,11 @@ async function ledger({ page, language, stop }: Walk) {
   await stop('wallet', 'wallet-total', 'buy-monthly');
   await stop('statistics', 'bars-2026-03', 'back', 'open-statistics', 'span-earlier');
   await stop('statistics-dates', 'span-from', 'span-custom');
+  await tap(page, 'back', 'tab-settings', 'delete-my-data');
+  await stop('wrong-word', 'form-error', 'confirm');
+  await failStorage(page, 'delete');
+  await typeTheWord(page);
+  await stop('failed-erase', 'retry-erase', 'confirm');
 }
 
 async function cloud({ page, language, server, account, stop }: Walk) {
@@ -128,8 +145,7 @@ async function cloud({ page, language, server, account, stop }: Walk) {
   await page.goto('/');
   await stop('account-deleted', 'erase-local-copy');
   await tap(page, 'erase-local-copy');
-  const word = byId(page, 'typed-confirmation');
-  await word.fill(await word.getAttribute('placeholder'));
+  await typeTheWord(page);
   await stop('data-deleted', 'deletion-notice', 'confirm');
 }
 
@@ -138,11 +154,7 @@ async function faults({ page, language, stop }: Walk) {
   await tap(page, 'add', 'add-gift', 'person');
   await pickOrCreate(page, 'Food bank');
   await byId(page, 'amount').fill('18');
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('full', 'QuotaExceededError');
-    };
-  });
+  await failStorage(page, 'put');
   await stop('failed-save', 'form-error', 'save');
   await tap(page, 'close', 'confirm');
   await page.evaluate(() => (Intl.Collator = undefined));
