@@ -5,6 +5,15 @@ const esbuild = require.resolve('./scripts/jest-transform.cjs');
 /** Looking a global up in Jest's sandbox is slow, so these are handed to each module. */
 const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Number', 'Object'];
 
+/** Libraries that need nothing of Babel, which is many times slower. */
+const WITHOUT_BABEL = [
+  '@react-navigation',
+  '@sentry',
+  '@shopify',
+  'react-native-(gesture-handler|reanimated|svg|worklets)',
+  'react-native/Libraries/Renderer/implementations',
+];
+
 const onNode = (displayName, folder) => ({
   displayName,
   testEnvironment: 'node',
@@ -22,11 +31,7 @@ const onPhone = (platform) => ({
   rootDir: path.join(__dirname, 'app'),
   testMatch: ['<rootDir>/test/**/*.test.tsx'],
   sandboxInjectedGlobals,
-  // These libraries need nothing of Babel, which is many times slower.
-  transform: {
-    '/node_modules/(@react-navigation|@sentry|@shopify|react-native-reanimated).*\\.(js|tsx?)$':
-      esbuild,
-  },
+  transform: { [`/node_modules/(${WITHOUT_BABEL.join('|')}).*\\.(js|tsx?)$`]: esbuild },
   setupFiles: ['<rootDir>/test/phone-setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [

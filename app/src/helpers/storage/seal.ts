@@ -6,7 +6,8 @@ const JSON_AT = 9;
 /** FNV-1a over UTF-16 units. It catches damage; it is no defence against tampering. */
 function checksum(text: string, from = 0): string {
   let hash = 0x811c9dc5 | 0;
-  for (let at = from; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  for (let at = from; at < text.length; at++)
+    hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
   return (hash >>> 0).toString(16).padStart(8, '0');
 }
 
